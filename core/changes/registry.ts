@@ -1,0 +1,34 @@
+import type { z } from 'zod';
+import { accountRules } from '../accounts/accountChanges';
+import { contactRules } from '../accounts/contactChanges';
+import { activityRules } from '../activities/changes';
+import type { TableName } from '../database/tables';
+import { dealRules } from '../deals/dealChanges';
+import { leadRules } from '../leads/changes';
+import { productRules } from '../products/changes';
+import { organisationRules } from '../team/organisationChanges';
+import { userRules } from '../team/userChanges';
+import type { AnyRules } from './rules';
+
+/** The tables that a phone may write. */
+const rulesByTable = {
+  organisations: organisationRules,
+  users: userRules,
+  products: productRules,
+  leads: leadRules,
+  accounts: accountRules,
+  contacts: contactRules,
+  deals: dealRules,
+  activities: activityRules,
+};
+
+export type WritableTable = keyof typeof rulesByTable;
+
+/** What an outbox item for a table may carry, apart from `updatedAt`. */
+export type Payload<T extends WritableTable> = Partial<z.input<(typeof rulesByTable)[T]['input']>> & {
+  ownerId?: string;
+  deletedAt?: string | null;
+};
+
+export const rulesFor = (table: TableName) =>
+  (rulesByTable as Partial<Record<TableName, unknown>>)[table] as AnyRules | undefined;

@@ -1,0 +1,70 @@
+import { createSyncedTable, type Migrating } from '../ddl';
+
+export async function createAccounts(db: Migrating) {
+  await createSyncedTable(
+    db,
+    'accounts',
+    {
+      ownerId: 'text not null',
+      name: 'text not null',
+      industry: 'text',
+      address: 'text',
+      lat: 'double precision',
+      lng: 'double precision',
+      phone: 'text',
+      email: 'text',
+      website: 'text',
+      billingAddress: 'text',
+      taxNumber: 'text',
+      taxExempt: 'integer not null',
+      paymentTerms: 'text',
+      pinnedNote: 'text',
+      tags: 'text not null',
+      custom: 'text not null',
+      doNotContact: 'integer not null',
+      mergedIntoId: 'text',
+      sourceId: 'text',
+      lastContactAt: 'text',
+      nextStepAt: 'text',
+      nameKey: 'text not null',
+      emailKey: 'text',
+      phoneKey: 'text',
+      search: 'text not null',
+    },
+    [['ownerId', 'nameKey'], ['orgId', 'nameKey'], ['emailKey'], ['phoneKey']],
+  );
+  await createSyncedTable(
+    db,
+    'contacts',
+    {
+      accountId: 'text not null',
+      name: 'text not null',
+      title: 'text',
+      phone: 'text',
+      mobile: 'text',
+      email: 'text',
+      notes: 'text',
+      buyingRole: 'text',
+      isPrimary: 'integer not null',
+      doNotContact: 'integer not null',
+      sourceId: 'text',
+      emailKey: 'text',
+      phoneKey: 'text',
+      mobileKey: 'text',
+      search: 'text not null',
+    },
+    [['accountId'], ['emailKey'], ['phoneKey'], ['mobileKey']],
+  );
+  await createSyncedTable(
+    db,
+    'customFields',
+    {
+      tableName: 'text not null',
+      label: 'text not null',
+      type: 'text not null',
+      choices: 'text not null',
+      order: 'integer not null',
+    },
+    [['orgId']],
+  );
+}

@@ -1,0 +1,54 @@
+import { createSyncedTable, type Migrating } from '../ddl';
+
+export async function createDeals(db: Migrating) {
+  await createSyncedTable(
+    db,
+    'stages',
+    {
+      name: 'text not null',
+      order: 'integer not null',
+      probabilityPct: 'integer not null',
+      kind: 'text not null',
+      idleDays: 'integer',
+      replacedById: 'text',
+    },
+    [['orgId']],
+  );
+  await createSyncedTable(
+    db,
+    'deals',
+    {
+      accountId: 'text not null',
+      ownerId: 'text not null',
+      contactId: 'text',
+      title: 'text not null',
+      amount: 'bigint not null',
+      stageId: 'text not null',
+      expectedClose: 'text not null',
+      lostReason: 'text',
+      closedAt: 'text',
+      tags: 'text not null',
+      custom: 'text not null',
+      sourceId: 'text',
+      stageEnteredAt: 'text not null',
+      lastOpenStageId: 'text',
+      closeDatePushes: 'integer not null',
+      lastContactAt: 'text',
+      nextStepAt: 'text',
+      search: 'text not null',
+    },
+    [['accountId'], ['ownerId', 'closedAt'], ['stageId', 'expectedClose']],
+  );
+  await createSyncedTable(
+    db,
+    'stageChanges',
+    {
+      dealId: 'text not null',
+      fromStageId: 'text',
+      toStageId: 'text not null',
+      userId: 'text not null',
+      at: 'text not null',
+    },
+    [['dealId', 'at']],
+  );
+}

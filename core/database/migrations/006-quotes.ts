@@ -1,0 +1,53 @@
+import { createSyncedTable, type Migrating } from '../ddl';
+
+export async function createQuotes(db: Migrating) {
+  await createSyncedTable(
+    db,
+    'products',
+    {
+      name: 'text not null',
+      sku: 'text not null',
+      unitPrice: 'text not null',
+      active: 'integer not null',
+      skuKey: 'text not null',
+      nameKey: 'text not null',
+      search: 'text not null',
+    },
+    [
+      ['orgId', 'skuKey'],
+      ['orgId', 'nameKey'],
+    ],
+  );
+  await createSyncedTable(
+    db,
+    'quotes',
+    {
+      ownerId: 'text not null',
+      createdBy: 'text not null',
+      accountId: 'text not null',
+      dealId: 'text',
+      contactId: 'text',
+      number: 'text',
+      kind: 'text not null',
+      status: 'text not null',
+      statusReason: 'text',
+      statusAt: 'text not null',
+      validUntil: 'text',
+      sourceQuoteId: 'text',
+      lines: 'text not null',
+      taxRatePct: 'text not null',
+      subtotal: 'bigint not null',
+      discountTotal: 'bigint not null',
+      tax: 'bigint not null',
+      total: 'bigint not null',
+      search: 'text not null',
+    },
+    [['accountId'], ['dealId'], ['ownerId', 'status'], ['orgId', 'createdAt']],
+  );
+  await createSyncedTable(
+    db,
+    'quoteEvents',
+    { quoteId: 'text not null', event: 'text not null', reason: 'text', userId: 'text not null', at: 'text not null' },
+    [['quoteId', 'at']],
+  );
+}

@@ -1,0 +1,21 @@
+import type { Compilable, CompiledQuery, Kysely } from 'kysely';
+
+const compiledByEngine = new WeakMap<object, Map<string, CompiledQuery>>();
+
+/**
+ * Runs a query of the write path, compiling it once per `key`: building SQL costs more than running it.
+ * `parameters` replace the ones that `build` bound, in order.
+ */
+export async function runPrepared<Schema, Result>(
+  db: Kysely<Schema>,
+  key: string,
+  build: () => Compilable<Result>,
+  parameters: readonly unknown[],
+): Promise<Result[]> {
+  const { adapter } = db.getExecutor();
+  let compiled = compiledByEngine.get(adapter);
+  if (!compiled) compiledByEngine.set(adapter, (compiled = new Map()));
+  let query = compiled.get(key);
+  if (!query) compiled.set(key, (query = build().compile()));
+  return (await db.executeQuery<Result>({ ...query, parameters } as CompiledQuery<Result>)).rows;
+}

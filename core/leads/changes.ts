@@ -1,0 +1,28 @@
+import { handOverTasks } from '../changes/ownership';
+import { invalid } from '../changes/refusal';
+import { defineRules } from '../changes/rules';
+import type { Row } from '../database/tables';
+import { convertLead } from './conversion';
+import { conversionInput, leadInput } from './schema';
+
+function refuseIfConverted(lead: Row<'leads'>) {
+  if (lead.status === 'converted') throw invalid('This lead is already converted. Edit its customer instead.');
+}
+
+export const leadRules = defineRules('leads', {
+  input: leadInput.extend({ conversion: conversionInput.optional() }),
+  actions: ['conversion'],
+  create(change, id, { conversion, ...fields }, { ownerId }) {
+    if (conversion || fields.status === 'converted') throw invalid('Save the lead before converting it.', 'status');
+    return change.insert('leads', id, { ...fields, ownerId });
+  },
+  async update(change, lead, { conversion, status, ...fields }) {
+    refuseIfConverted(lead);
+    if (status !== 'converted' && !conversion) return change.edit('leads', lead, { ...fields, status });
+    if (status !== 'converted' || !conversion)
+      throw invalid('A conversion needs the status "converted" and the ids of its customer and contact.');
+    return convertLead(change, await change.edit('leads', lead, fields), conversion);
+  },
+  beforeDelete: (_, lead) => refuseIfConverted(lead),
+  afterReassign: (change, lead, from) => handOverTasks(change, 'relatedId', lead.id, from, lead.ownerId),
+});

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import * as inputs from '../changes/inputs';
+import { customValuesInput, type CustomValue } from '../customFields/schema';
+import { column, defineTable, derived } from '../database/columns';
+import { phoneKey, phoneSearchText } from '../text/phone';
+import { emailKey, nameKey, searchText } from '../text/search';
+
+export const leadSources = ['web', 'referral', 'event', 'cold', 'other'] as const;
+export const leadStatuses = ['new', 'contacted', 'qualified', 'disqualified', 'converted'] as const;
+export type LeadStatus = (typeof leadStatuses)[number];
+
+export const isOpenLead = ({ status }: { status: LeadStatus }) => status !== 'disqualified' && status !== 'converted';
+
+export const leads = defineTable(
+  {
+    ownerId: column.text(),
+    company: column.text(),
+    contactName: column.text(),
+    jobTitle: column.optionalText(),
+    phone: column.optionalText(),
+    email: column.optionalText(),
+    source: column.oneOf<(typeof leadSources)[number]>('other'),
+    status: column.oneOf<LeadStatus>('new'),
+    disqualifiedReason: column.optionalText(),
+    notes: column.optionalText(),
+    tags: column.json<string[]>([]),
+    custom: column.map<CustomValue>(),
+    doNotContact: column.bool(),
+    convertedAccountId: column.optionalText(),
+    mergedIntoId: column.optionalText(),
+    /** Its id in the system that it was imported from. */
+    sourceId: column.optionalText(),
+    lastContactAt: derived(column.optionalText()),
+    nextStepAt: derived(column.optionalText()),
+    nameKey: derived(column.text()),
+    emailKey: derived(column.optionalText()),
+    phoneKey: derived(column.optionalText()),
+    search: derived(column.text()),
+  },
+  (lead) => ({
+    nameKey: nameKey(lead.company),
+    emailKey: emailKey(lead.email),
+    phoneKey: phoneKey(lead.phone),
+    search: searchText(lead.company, lead.contactName, lead.email, phoneSearchText(lead.phone), ...lead.tags),
+  }),
+);
+
+export const leadInput = z.strictObject({
+  company: inputs.requiredText('Company'),
+  contactName: inputs
+    .text('Contact name')
+    .nullable()
+    .transform((name) => name ?? '')
+    .optional(),
+  jobTitle: inputs.optionalText('Job title'),
+  phone: inputs.optionalPhone,
+  email: inputs.optionalEmail,
+  source: inputs.oneOf('Source', leadSources).optional(),
+  status: inputs.oneOf('Status', leadStatuses).optional(),
+  disqualifiedReason: inputs.optionalText('Reason', 500),
+  notes: inputs.optionalText('Notes', inputs.NOTE_LIMIT),
+  tags: inputs.textList('Tag').optional(),
+  custom: customValuesInput,
+  doNotContact: z.boolean().optional(),
+  sourceId: inputs.optionalText('Source id'),
+});
+
+export const conversionInput = z.strictObject({
+  accountId: inputs.id('Customer'),
+  contactId: inputs.id('Contact'),
+  dealId: inputs.id('Deal').nullish(),
+});

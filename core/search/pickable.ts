@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
+import { untyped } from '../database/rows';
+import type { AnyRow } from '../database/tables';
+
+const NAME_COLUMNS = { leads: 'company', accounts: 'name', deals: 'title', cases: 'subject' } as const;
+
+export type PickableTable = keyof typeof NAME_COLUMNS;
+
+export const recordName = (table: PickableTable, row: AnyRow) => row[NAME_COLUMNS[table]] as string;
+
+/** The team's records of one table, by name, for a form to link to. */
+export function listPickable(
+  reading: Reading,
+  { table, search }: { table: PickableTable; search: string },
+  { limit, offset }: Page,
+) {
+  return untyped(reading.db)
+    .selectFrom<string>(table)
+    .select([sql.ref<string>('id').as('id'), sql.ref<string>(NAME_COLUMNS[table]).as('name')])
+    .where('orgId', '=', reading.org.id)
+    .where('deletedAt', 'is', null)
+    .where(inTeam(reading, 'ownerId'))
+    .where(matchesSearch('search', search))
+    .orderBy(table === 'leads' || table === 'accounts' ? 'nameKey' : 'search')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+}

@@ -1,0 +1,36 @@
+// Letters that Unicode does not split into a base and an accent.
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
+
+/** Text without case, accents or extra spacing. */
+export const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[ßøłđæœıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** What two names must share to count as the same; also their sort order. */
+export const nameKey = (name: string) => fold(name).replace(/ /g, '');
+
+export const emailKey = (email: string | null) => email?.trim().toLowerCase() || null;
+
+/** The value of a `search` column. */
+export const searchText = (...parts: (string | null)[]) => fold(parts.filter(Boolean).join(' '));
+
+const MAX_TERMS = 8;
+
+/** The words of a search, each with the spellings that satisfy it. A phone number is one word. */
+export function searchTerms(typed: string): string[][] {
+  const folded = fold(typed);
+  const digits = folded.replace(/\D/g, '');
+  const isPhoneNumber = /^[\d\s+()./-]+$/.test(folded) && digits.length >= 3;
+  // A trunk prefix or 00 is not part of the stored number.
+  if (isPhoneNumber) return [[folded, digits.length > 4 ? digits.replace(/^0{1,2}/, '') : digits]];
+  return folded
+    .split(' ')
+    .filter(Boolean)
+    .slice(0, MAX_TERMS)
+    .map((word) => [word]);
+}
