@@ -1,0 +1,26 @@
+import { seedCustomers } from './customers';
+import { createFirm, type Firm } from './firm';
+
+/** In order: each may build on the records of those before it. */
+const seeders: ((firm: Firm) => Promise<void>)[] = [
+  // settings and products
+
+  // leads
+
+  seedCustomers,
+
+  // deals
+
+  // quotes
+
+  // cases and tasks
+
+  // targets
+];
+
+/** Fills a server with a made-up firm, through the same API as the app. */
+export async function seedDemo(address: string, domain = 'demo.example') {
+  const firm = await createFirm(address, domain, { organisationName: 'Demo Industrial Supply' });
+  for (const seed of seeders) await seed(firm);
+  return firm;
+}

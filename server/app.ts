@@ -1,0 +1,75 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import swagger from '@fastify/swagger';
+import { parseOrRefuse } from '@sales-crm/core/changes/refusal';
+import { REQUEST_BYTES_LIMIT } from '@sales-crm/core/sync/contract';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import { authenticate } from './auth/caller';
+import { inviteRoutes, signInRoutes } from './auth/routes';
+import { signingKey } from './auth/secrets';
+import { answerError } from './http/errors';
+import type { Routes } from './http/routes';
+import { serveWebApp } from './http/webApp';
+import { notificationRoutes } from './notifications/routes';
+import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
+
+const signedInRoutes: Routes[] = [inviteRoutes, syncRoutes, notificationRoutes];
+
+const contentPolicy = {
+  defaultSrc: ["'self'"],
+  // SQLite runs as WebAssembly in the browser, and React Native for Web writes its styles into the page.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+interface AppOptions {
+  /** The folder holding the app's browser build. Without it only the API is served. */
+  webRoot?: string;
+  logger?: FastifyServerOptions['logger'];
+}
+
+export async function buildApp(services: Services, { webRoot, logger = false }: AppOptions = {}) {
+  const app = Fastify({ logger, bodyLimit: REQUEST_BYTES_LIMIT }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (value) => ({ value: parseOrRefuse(schema, value) }));
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((_, reply) =>
+    reply.code(404).send({ code: 'not_found', reason: 'There is nothing at this address.' }),
+  );
+  app.decorateRequest('caller');
+
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8192,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await app.register(jwt, { secret: await signingKey(services.db), verify: { cache: true } });
+  await app.register(swagger, {
+    openapi: { info: { title: 'Sales CRM', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+
+  app.get('/health', async () => {
+    await sql`select 1`.execute(services.db);
+    return { status: 'ok' };
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  signInRoutes(app, services);
+  await app.register(async (signedIn) => {
+    signedIn.addHook('onRequest', (request) => authenticate(services, request));
+    for (const routes of signedInRoutes) routes(signedIn.withTypeProvider<ZodTypeProvider>(), services);
+  });
+  if (webRoot) await serveWebApp(app, webRoot);
+  return app;
+}

@@ -1,0 +1,32 @@
+import type { Viewer } from '@sales-crm/core/team/directory';
+import type { FastifyRequest } from 'fastify';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import type { OrgState } from '../sync/Directories';
+
+/** Who made a request, by the database as it is now rather than by her token. */
+export interface Caller {
+  state: OrgState;
+  viewer: Viewer;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller;
+  }
+}
+
+export const signedOut = () => new HttpError(401, 'unauthorised', 'Sign in again to continue.');
+export const deactivated = () =>
+  new HttpError(401, 'deactivated', 'Your account has been deactivated. Ask your admin.');
+
+export function requireActive(caller: Caller | null) {
+  if (!caller) throw signedOut();
+  if (!caller.viewer.user.active) throw deactivated();
+  return caller;
+}
+
+export async function authenticate({ db, directories }: Services, request: FastifyRequest) {
+  const { sub, org } = await request.jwtVerify<{ sub: string; org: string }>().catch(() => Promise.reject(signedOut()));
+  request.caller = requireActive(await directories.find(db, org, sub));
+}

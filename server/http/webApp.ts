@@ -1,0 +1,17 @@
+import fastifyStatic from '@fastify/static';
+import type { App } from './routes';
+
+/** Serves the app's browser build. Its screens live under `/app`, apart from the API's routes. */
+export async function serveWebApp(app: App, root: string) {
+  await app.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      const isNamedByContent = /[.-][0-9a-f]{32}\./.test(path);
+      response.setHeader('cache-control', isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+  for (const path of ['/app', '/app/*'])
+    app.get(path, { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
+}
