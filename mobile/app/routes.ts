@@ -1,0 +1,70 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { RelatedType } from '@sales-crm/core/activities/schema';
+
+export type TabName = 'Today' | 'Leads' | 'Pipeline' | 'Quotes' | 'Customers';
+
+type Existing = { id: string };
+type NewOrExisting<Preset = unknown> = ({ id?: string } & Partial<Preset>) | undefined;
+type Linked = { relatedType: RelatedType; relatedId: string };
+
+/** Every screen above the tabs, with what it is opened with. Values are text, since each is also part of a link. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+  Menu: undefined;
+
+  // Leads and contact
+  Lead: Existing;
+  LeadForm: NewOrExisting;
+  Search: undefined;
+  Templates: undefined;
+
+  // Customers
+  Customer: Existing;
+  CustomerForm: NewOrExisting;
+  LogActivity: NewOrExisting<Linked>;
+  FieldHistory: Existing & { table: 'leads' | 'accounts' | 'deals' };
+  Merge: Existing & { table: 'leads' | 'accounts' };
+  CustomFields: undefined;
+  RecentlyDeleted: undefined;
+
+  // Deals
+  Deal: Existing;
+  DealForm: NewOrExisting<{ accountId: string }>;
+  Stages: undefined;
+
+  // Quotes and products
+  Quote: Existing;
+  NewQuote: { accountId?: string; dealId?: string } | undefined;
+  Products: undefined;
+  CompanyProfile: undefined;
+
+  // Oversight
+  Rep: Existing;
+  Reports: undefined;
+
+  // The day's work
+  TaskForm: NewOrExisting<Linked & { type: 'task' | 'meeting'; userId: string }>;
+  Notifications: undefined;
+  Cases: undefined;
+  Case: Existing;
+  CaseForm: NewOrExisting<{ accountId: string }>;
+  CheckIn: undefined;
+  LocationSharing: undefined;
+
+  // Import and export
+  ImportExport: undefined;
+
+  // Team, settings and sync
+  Settings: undefined;
+  Team: undefined;
+  Sync: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,58 @@
+import type { ComponentType } from 'react';
+import { MenuScreen } from '../components/menu/MenuScreen';
+import type { Routes, ScreenProps, TabName } from './routes';
+
+// Leads and contact
+import { LeadFormScreen } from '../components/leads/LeadFormScreen';
+import { LeadListScreen } from '../components/leads/LeadListScreen';
+
+// Customers
+
+// Deals
+
+// Quotes and products
+
+// Oversight
+
+// The day's work
+import { TodayScreen } from '../components/today/TodayScreen';
+
+// Import and export
+
+// Team, settings and sync
+
+type Entry<Props> = [path: string, screen: ComponentType<Props>];
+
+/** The app's table of contents: each screen with its link, which in a browser follows `/app/`. */
+export const tabs: Partial<Record<TabName, Entry<object>>> = {
+  Today: ['today', TodayScreen],
+
+  Leads: ['leads', LeadListScreen],
+
+  // Pipeline
+
+  // Quotes
+
+  // Customers
+};
+
+export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenProps<Name>> } = {
+  Menu: ['menu', MenuScreen],
+
+  // Leads and contact
+  LeadForm: ['lead-form', LeadFormScreen],
+
+  // Customers
+
+  // Deals
+
+  // Quotes and products
+
+  // Oversight
+
+  // The day's work
+
+  // Import and export
+
+  // Team, settings and sync
+};

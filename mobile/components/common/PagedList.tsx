@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { syncNow } from '../../store/edits';
+import type { Paged } from '../../store/hooks';
+import { ListSkeleton } from '../skeletons/ListSkeleton';
+
+interface Props<Item> {
+  list: Paged<Item>;
+  /** Rows are recycled, so a row must keep no state of its own. */
+  renderRow(item: Item, index: number): ReactElement;
+  empty: ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactElement;
+  /** No gap between rows, as a timeline needs. */
+  joined?: boolean;
+}
+
+// The foot leaves room for the "+" button.
+const padding = { paddingTop: 4, paddingBottom: 84 };
+// Left on, it would keep a new first row out of view.
+const followTop = { disabled: true };
+
+export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, joined }: Props<Item>) {
+  const [isRefreshing, setRefreshing] = useState(false);
+  const refresh = () => {
+    setRefreshing(true);
+    void syncNow().then(() => setRefreshing(false));
+  };
+  return (
+    <FlashList
+      data={list.rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View className={joined ? 'px-4' : 'px-4 pb-2.5'}>{renderRow(item, index)}</View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={list.rows ? empty : <ListSkeleton />}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      contentContainerStyle={padding}
+      maintainVisibleContentPosition={followTop}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

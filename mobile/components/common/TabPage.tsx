@@ -1,0 +1,69 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n/i18n';
+import { useViewer } from '../../store/hooks';
+import { Avatar } from './Avatar';
+import { IconButton } from './Button';
+import { Gradient } from './Gradient';
+import { SyncBadge } from './SyncMarks';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+/** The top row of every main screen: the menu, a title, the sync badge and the bell. */
+export function TopRow({ onBand, children }: { onBand?: boolean; children: ReactNode }) {
+  const navigation = useNavigation();
+  const { user } = useViewer();
+  return (
+    <View className="flex-row items-center gap-2">
+      <Tap aria-label={t('common.menu')} onPress={() => navigation.navigate('Menu')}>
+        <Avatar name={user.name} onBand={onBand} />
+      </Tap>
+      <View className="flex-1">{children}</View>
+      <SyncBadge />
+      <IconButton
+        label={t('common.notifications')}
+        icon="bell"
+        kind={onBand ? 'onBand' : 'tint'}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A search box or segments, which overlaps the band's edge. */
+  control: ReactNode;
+  /** Lets the content use a wide window's whole width. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** A main screen under the gradient band. */
+export function TabPage({ title, subtitle, control, wide, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-white">
+      {useIsFocused() && <StatusBar style="light" />}
+      <View className="bg-brand px-4 pb-9" style={{ paddingTop: top + 12 }}>
+        <Gradient kind="band" />
+        <TopRow onBand>
+          <Text role="heading" aria-level={1} size="title" strong tone="white" className="text-center">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size="small" tone="white" className="text-center">
+              {subtitle}
+            </Text>
+          ) : null}
+        </TopRow>
+      </View>
+      <View className="-mt-6 mb-1 w-full max-w-column self-center px-5">{control}</View>
+      <View className={`w-full flex-1 self-center ${wide ? '' : 'max-w-column'}`}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+export const auth = {
+  signIn: 'Sign in',
+  email: 'E-mail',
+  password: 'Password',
+  name: 'Your name',
+  server: 'Server address',
+  haveInvite: 'I have an invite code',
+  createOrganisation: 'Create an organisation',
+  create: 'Create organisation',
+  organisationName: 'Organisation name',
+  currency: 'Currency',
+  joinTitle: 'Join your team',
+  join: 'Join',
+  code: 'Invite code',
+  backToSignIn: 'I already have an account',
+  loadingOrganisation: 'Loading your organisation…',
+  badAddress: 'Enter an address like https://crm.company.com',
+} as const;

@@ -1,0 +1,21 @@
+export const leads = {
+  title: 'Leads',
+  searchHint: 'Company, person, phone or e-mail',
+  empty: 'No leads yet – add your first',
+  add: 'Add lead',
+  newTitle: 'New lead',
+  editTitle: 'Edit lead',
+  company: 'Company',
+  contactName: 'Contact name',
+  phone: 'Phone',
+  email: 'E-mail',
+  source: 'Source',
+  statuses: {
+    new: 'New',
+    contacted: 'Contacted',
+    qualified: 'Qualified',
+    disqualified: 'Disqualified',
+    converted: 'Converted',
+  },
+  sources: { web: 'Web', referral: 'Referral', event: 'Event', cold: 'Cold', other: 'Other' },
+} as const;

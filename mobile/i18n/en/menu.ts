@@ -1,0 +1,15 @@
+export const menu = {
+  search: 'Search everything',
+  reports: 'Reports',
+  cases: 'Cases',
+  checkIn: 'Check-in',
+  products: 'Products',
+  importExport: 'Import and export',
+  recentlyDeleted: 'Recently deleted',
+  settings: 'Team & Settings',
+  sync: 'Sync',
+  signOut: 'Sign out',
+  unsentTitle: 'Sign out and lose unsent edits?',
+  unsentBody_one: '{{count}} edit has not reached the server. Signing out deletes it from this phone.',
+  unsentBody_other: '{{count}} edits have not reached the server. Signing out deletes them from this phone.',
+} as const;

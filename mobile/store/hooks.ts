@@ -1,0 +1,72 @@
+import { NavigationContext } from '@react-navigation/native';
+import { findRecord, type Page, type Reading } from '@sales-crm/core/database/reading';
+import type { Row, TableName } from '@sales-crm/core/database/tables';
+import type { Viewer } from '@sales-crm/core/team/directory';
+import { createContext, useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
+import { queries } from './queries';
+
+export const ViewerContext = createContext<Viewer | null>(null);
+
+/** The signed-in user with her organisation, colleagues and stages. */
+export function useViewer() {
+  const viewer = useContext(ViewerContext);
+  if (!viewer) throw new Error('This screen needs a signed-in user.');
+  return viewer;
+}
+
+/** True outside any screen too, as in a sheet over the whole app. */
+function useIsShown() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/** Covered screens keep their last answer and stop querying, which leaves the database to the screen in front. */
+function useLastAnswer<Answer>(answer: Answer | undefined, error: unknown) {
+  const [last, setLast] = useState(answer);
+  if (error) throw error;
+  if (answer !== undefined && answer !== last) setLast(answer);
+  return answer ?? last;
+}
+
+/**
+ * A core query's answer, kept fresh: undefined until it first answers, and the previous answer while new `args` load.
+ * `query` must be a module-level function and `args` plain JSON. Null `args` ask nothing.
+ */
+export function useQuery<Args, Result>(query: (reading: Reading, args: Args) => Promise<Result>, args: Args | null) {
+  const isShown = useIsShown();
+  const { currentData, error } = queries.useReadQuery({ query, args }, { skip: args === null || !isShown });
+  const answer = useLastAnswer(currentData, error);
+  return args === null ? undefined : (answer?.result as Result | undefined);
+}
+
+export interface Paged<Item> {
+  rows: Item[] | undefined;
+  loadMore(): void;
+}
+
+/** Like `useQuery`, for a list that is read a page at a time. */
+export function usePagedQuery<Args, Item>(
+  query: (reading: Reading, args: Args, page: Page) => Promise<Item[]>,
+  args: Args,
+): Paged<Item> {
+  const { currentData, error, hasNextPage, fetchNextPage } = queries.usePagesInfiniteQuery(
+    { query, args },
+    { skip: !useIsShown() },
+  );
+  const answer = useLastAnswer(currentData, error);
+  const rows = useMemo(() => answer?.pages.flatMap(({ result }) => result as Item[]), [answer]);
+  return { rows, loadMore: () => void (hasNextPage && fetchNextPage()) };
+}
+
+/** One record, deleted or not: undefined while it loads or with no id, null if this phone does not hold it. */
+export function useRecord<T extends TableName>(table: T, id: string | null | undefined) {
+  const record = useQuery(findRecord, id ? { table, id } : null);
+  return (record && record.id !== id ? undefined : record) as Row<T> | null | undefined;
+}

@@ -1,0 +1,9 @@
+import Toast from 'react-native-toast-message';
+
+export const reasonOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
+
+export const showProblem = (reason: string) => Toast.show({ type: 'problem', text1: reason, visibilityTime: 7000 });
+
+/** Confirms what was done, with Undo where `undo` is given. */
+export const showDone = (message: string, undo?: () => unknown) =>
+  Toast.show({ type: 'done', text1: message, visibilityTime: undo ? 7000 : 3000, props: { undo } });

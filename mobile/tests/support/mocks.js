@@ -1,0 +1,38 @@
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US' }],
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(70),
+  };
+});
+
+// Real SQLite behind expo-sqlite's async API.
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const sqlite = new (require('better-sqlite3'))(':memory:');
+    return {
+      execAsync: async (sql) => void sqlite.exec(sql),
+      closeAsync: async () => void sqlite.close(),
+      async getAllAsync(sql, parameters) {
+        const statement = sqlite.prepare(sql);
+        return statement.reader
+          ? statement.all(parameters).map((row) => ({ ...row }))
+          : (statement.run(parameters), []);
+      },
+    };
+  },
+}));
