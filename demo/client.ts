@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { timeOrderedId } from '@sales-crm/core/changes/ids';
 import type { Payload, WritableTable } from '@sales-crm/core/changes/registry';
 import type { AnyRow, Row, TableName } from '@sales-crm/core/database/tables';
 import { BATCH_LIMIT, type OutboxItem, type Outcome, type SyncPage } from '@sales-crm/core/sync/contract';
@@ -12,9 +13,9 @@ type Timed<T extends WritableTable> = Payload<T> & { updatedAt?: string };
 export const item = <T extends WritableTable>(
   table: T,
   payload: Timed<T>,
-  recordId: string = randomUUID(),
+  recordId: string = timeOrderedId(),
 ): OutboxItem => ({
-  id: randomUUID(),
+  id: timeOrderedId(),
   table,
   recordId,
   op: 'upsert',

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import swagger from '@fastify/swagger';
 import { parseOrRefuse } from '@sales-crm/core/changes/refusal';
@@ -13,24 +12,13 @@ import { inviteRoutes, signInRoutes } from './auth/routes';
 import { signingKey } from './auth/secrets';
 import { answerError } from './http/errors';
 import type { Routes } from './http/routes';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 import { notificationRoutes } from './notifications/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
 const signedInRoutes: Routes[] = [inviteRoutes, syncRoutes, notificationRoutes];
-
-const contentPolicy = {
-  defaultSrc: ["'self'"],
-  // SQLite runs as WebAssembly in the browser, and React Native for Web writes its styles into the page.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
 
 interface AppOptions {
   /** The folder holding the app's browser build. Without it only the API is served. */
@@ -47,7 +35,7 @@ export async function buildApp(services: Services, { webRoot, logger = false }: 
   );
   app.decorateRequest('caller');
 
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
+  addSecurityHeaders(app);
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 8192,

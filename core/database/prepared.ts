@@ -1,5 +1,6 @@
 import type { Compilable, CompiledQuery, Kysely } from 'kysely';
 
+const MAX_COMPILED = 2000;
 const compiledByEngine = new WeakMap<object, Map<string, CompiledQuery>>();
 
 /**
@@ -16,6 +17,8 @@ export async function runPrepared<Schema, Result>(
   let compiled = compiledByEngine.get(adapter);
   if (!compiled) compiledByEngine.set(adapter, (compiled = new Map()));
   let query = compiled.get(key);
+  // Callers choose which fields an update sets, so there is no end to the keys.
+  if (compiled.size > MAX_COMPILED) compiled.clear();
   if (!query) compiled.set(key, (query = build().compile()));
   return (await db.executeQuery<Result>({ ...query, parameters } as CompiledQuery<Result>)).rows;
 }

@@ -47,8 +47,8 @@ export class RowStore {
 
   async update(table: TableName, id: string, fields: Record<string, unknown>) {
     const stored = encodeRow(table, fields, this.currency);
-    const query = untyped(this.db).updateTable<string>(table).set(stored).where('id', '=', id);
-    await query.execute();
+    const build = () => untyped(this.db).updateTable<string>(table).set(stored).where('id', '=', id);
+    await runPrepared(this.db, `update ${table} ${Object.keys(stored).join()}`, build, [...Object.values(stored), id]);
   }
 
   private decode<T extends TableName>(table: T, stored: object[]) {

@@ -1,10 +1,11 @@
+import { timeOrderedId } from '@sales-crm/core/changes/ids';
 import type { Payload, WritableTable } from '@sales-crm/core/changes/registry';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import type { Edit } from '../data/LocalStore';
 import { showDone } from './toasts';
 import { currentWorkspace } from './workspace';
 
-export const newId = randomUUID;
+export const newId = () => timeOrderedId(getRandomValues(new Uint8Array(16)));
 
 /** Saves edits on the phone, all or none, and sends them when it can. Throws the `Refusal` of a rule that says no. */
 export async function saveAll(edits: Edit[]) {

@@ -9,6 +9,11 @@ export function connectSqlite(file: string): SqliteConnection {
   sqlite.pragma('journal_mode = WAL');
   // An acknowledged write must survive a power cut.
   sqlite.pragma('synchronous = FULL');
+  // Savepoints journal to a temporary file otherwise.
+  sqlite.pragma('temp_store = MEMORY');
+  // Fewer, larger checkpoints write a page that many commits touched only once.
+  sqlite.pragma('wal_autocheckpoint = 16000');
+  sqlite.pragma('cache_size = -32000');
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 400, memoMethod: (sql) => sqlite.prepare(sql) });
   return {
     query(sql, parameters) {

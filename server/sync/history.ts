@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Change } from '@sales-crm/core/changes/Change';
+import { timeOrderedId } from '@sales-crm/core/changes/ids';
 
 const asText = (value: unknown) => (value === null || typeof value === 'string' ? value : JSON.stringify(value));
 
@@ -7,7 +7,7 @@ const asText = (value: unknown) => (value === null || typeof value === 'string' 
 export async function writeHistory(change: Change) {
   for (const { table, recordId, field, from, to, lost } of change.edits) {
     if (change.writes.get(`${table}/${recordId}`)?.before === null) continue;
-    await change.insert('fieldChanges', randomUUID(), {
+    await change.insert('fieldChanges', timeOrderedId(), {
       tableName: table,
       recordId,
       field,
