@@ -1,9 +1,11 @@
 import { seedCustomers } from './customers';
 import { createFirm, type Firm } from './firm';
+import { seedProducts } from './products';
 
 /** In order: each may build on the records of those before it. */
 const seeders: ((firm: Firm) => Promise<void>)[] = [
   // settings and products
+  seedProducts,
 
   // leads
 

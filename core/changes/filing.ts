@@ -34,6 +34,7 @@ export const filing: Record<TableName, Filing> = {
   stageChanges: { noun: 'stage change', parent: under('deals', 'dealId') },
   quotes: { noun: 'quote', ...ownedUnderAccount },
   quoteEvents: { noun: 'quote event', parent: under('quotes', 'quoteId') },
+  logos: { noun: 'logo' },
   cases: { noun: 'case', ...ownedUnderAccount },
   caseComments: { noun: 'comment', parent: under('cases', 'caseId') },
   activities: {

@@ -6,6 +6,7 @@ import type { TableName } from '../database/tables';
 import { dealRules } from '../deals/dealChanges';
 import { leadRules } from '../leads/changes';
 import { productRules } from '../products/changes';
+import { quoteRules } from '../quotes/changes';
 import { organisationRules } from '../team/organisationChanges';
 import { userRules } from '../team/userChanges';
 import type { AnyRules } from './rules';
@@ -15,6 +16,7 @@ const rulesByTable = {
   organisations: organisationRules,
   users: userRules,
   products: productRules,
+  quotes: quoteRules,
   leads: leadRules,
   accounts: accountRules,
   contacts: contactRules,

@@ -8,7 +8,7 @@ import { deals, stageChanges, stages } from '../deals/schema';
 import { fieldChanges } from '../history/schema';
 import { leads } from '../leads/schema';
 import { products } from '../products/schema';
-import { quoteEvents, quotes } from '../quotes/schema';
+import { logos, quoteEvents, quotes } from '../quotes/schema';
 import { targets } from '../targets/schema';
 import { organisations, users } from '../team/schema';
 import type { Columns, StoredOf, SyncedFields, ValuesOf } from './columns';
@@ -29,6 +29,7 @@ const tables = {
   stageChanges,
   quotes,
   quoteEvents,
+  logos,
   cases,
   caseComments,
   activities,

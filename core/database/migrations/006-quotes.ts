@@ -33,7 +33,16 @@ export async function createQuotes(db: Migrating) {
       statusReason: 'text',
       statusAt: 'text not null',
       validUntil: 'text',
+      statusChecked: 'integer not null',
+      cleared: 'integer not null',
+      ending: 'text',
+      requesterId: 'text',
       sourceQuoteId: 'text',
+      successorId: 'text',
+      customerReference: 'text',
+      notes: 'text',
+      terms: 'text',
+      parties: 'text not null',
       lines: 'text not null',
       taxRatePct: 'text not null',
       subtotal: 'bigint not null',
@@ -42,7 +51,7 @@ export async function createQuotes(db: Migrating) {
       total: 'bigint not null',
       search: 'text not null',
     },
-    [['accountId'], ['dealId'], ['ownerId', 'status'], ['orgId', 'createdAt']],
+    [['accountId'], ['dealId'], ['ownerId', 'status'], ['orgId', 'createdAt'], ['orgId', 'status', 'createdAt']],
   );
   await createSyncedTable(
     db,
@@ -50,4 +59,5 @@ export async function createQuotes(db: Migrating) {
     { quoteId: 'text not null', event: 'text not null', reason: 'text', userId: 'text not null', at: 'text not null' },
     [['quoteId', 'at']],
   );
+  await createSyncedTable(db, 'logos', { picture: 'text not null' }, []);
 }
