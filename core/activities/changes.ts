@@ -11,7 +11,8 @@ type Activity = Row<'activities'>;
 
 async function resolveLink(change: Change, { relatedType, relatedId }: Fields<'activities'>): Promise<ActivityLink> {
   if (!relatedType && !relatedId) return { relatedType: null, relatedId: null, accountId: null };
-  if (!relatedType || !relatedId) throw invalid('A linked record needs both its type and its id.', 'relatedId');
+  if (!relatedId) throw invalid('Choose the record to link.', 'relatedId');
+  if (!relatedType) throw invalid('Say what type of record is linked.', 'relatedType');
   const record = await requireRecord(change, relatedTables[relatedType], relatedId, 'write', 'relatedId');
   // A note written offline on a lead that has since been converted belongs to its customer.
   const convertedTo = 'convertedAccountId' in record ? record.convertedAccountId : null;
@@ -24,11 +25,11 @@ function completion(change: Change, done: boolean, doneAt: string | null | undef
   return { done, doneAt: done ? (doneAt && doneAt < change.now ? doneAt : change.at) : null };
 }
 
-async function tellAssignee(change: Change, { id, userId, title, done }: Activity) {
+async function tellAssignee(change: Change, { id, userId, type, title, done }: Activity) {
   const { user } = change.viewer;
   if (userId === user.id || done) return;
   await change.authority?.notify([userId], {
-    title: `${user.name} assigned you a task`,
+    title: `${user.name} assigned you a ${type === 'meeting' ? 'meeting' : 'task'}`,
     body: title,
     data: { table: 'activities', id },
   });

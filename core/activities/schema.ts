@@ -58,3 +58,8 @@ export const activityInput = z.strictObject({
   lng: inputs.longitude.nullish(),
   accuracyM: z.number().min(0).max(1e8).nullish(),
 });
+
+/** What the form of a task or meeting asks for. */
+export const taskInput = activityInput
+  .pick({ type: true, title: true, userId: true, notes: true, remindMin: true, relatedType: true, relatedId: true })
+  .extend({ dueAt: inputs.instant('Due time') });

@@ -1,7 +1,11 @@
+import { z } from 'zod';
+import * as inputs from '../changes/inputs';
 import { column, defineTable, derived } from '../database/columns';
 import { searchText } from '../text/search';
 
 export const casePriorities = ['low', 'medium', 'high', 'urgent'] as const;
+export type CasePriority = (typeof casePriorities)[number];
+
 export const caseStatuses = ['open', 'in_progress', 'waiting', 'resolved', 'closed'] as const;
 export type CaseStatus = (typeof caseStatuses)[number];
 
@@ -15,7 +19,7 @@ export const cases = defineTable(
     subject: column.text(),
     description: column.text(),
     category: column.text(),
-    priority: column.oneOf<(typeof casePriorities)[number]>('medium'),
+    priority: column.oneOf<CasePriority>('medium'),
     status: column.oneOf<CaseStatus>('open'),
     resolvedAt: column.optionalText(),
     search: derived(column.text()),
@@ -28,4 +32,18 @@ export const caseComments = defineTable({
   userId: column.text(),
   body: column.text(),
   at: column.text(),
+});
+
+export const caseInput = z.strictObject({
+  accountId: inputs.id('Customer'),
+  subject: inputs.requiredText('Subject'),
+  description: inputs.text('Description', inputs.NOTE_LIMIT).optional(),
+  category: inputs.text('Category', 80).optional(),
+  priority: inputs.oneOf('Priority', casePriorities).optional(),
+  status: inputs.oneOf('Status', caseStatuses).optional(),
+});
+
+export const caseCommentInput = z.strictObject({
+  caseId: inputs.id('Case'),
+  body: inputs.requiredText('Comment', inputs.NOTE_LIMIT),
 });

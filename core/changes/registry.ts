@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountRules } from '../accounts/accountChanges';
 import { contactRules } from '../accounts/contactChanges';
 import { activityRules } from '../activities/changes';
+import { caseCommentRules, caseRules } from '../cases/changes';
 import type { TableName } from '../database/tables';
 import { dealRules } from '../deals/dealChanges';
 import { leadRules } from '../leads/changes';
@@ -22,6 +23,8 @@ const rulesByTable = {
   contacts: contactRules,
   deals: dealRules,
   activities: activityRules,
+  cases: caseRules,
+  caseComments: caseCommentRules,
 };
 
 export type WritableTable = keyof typeof rulesByTable;

@@ -15,6 +15,7 @@ import { LeadListScreen } from '../components/leads/LeadListScreen';
 // Oversight
 
 // The day's work
+import { TaskFormScreen } from '../components/tasks/TaskFormScreen';
 import { TodayScreen } from '../components/today/TodayScreen';
 
 // Import and export
@@ -51,6 +52,7 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   // Oversight
 
   // The day's work
+  TaskForm: ['task', TaskFormScreen],
 
   // Import and export
 

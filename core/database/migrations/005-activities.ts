@@ -28,6 +28,7 @@ export async function createActivities(db: Migrating) {
       ['relatedId', 'done', 'doneAt'],
       ['accountId', 'done', 'doneAt'],
       ['userId', 'done', 'doneAt'],
+      ['userId', 'done', 'dueAt'],
     ],
   );
 }

@@ -1,0 +1,88 @@
+import { relatedTables, taskInput } from '@sales-crm/core/activities/schema';
+import type { Row } from '@sales-crm/core/database/tables';
+import { recordName } from '@sales-crm/core/search/pickable';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfHour } from 'date-fns/startOfHour';
+import type { Routes, ScreenProps } from '../../app/routes';
+import { dotted } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+import { removeWithUndo, restore, save } from '../../store/edits';
+import { useRecord, useViewer } from '../../store/hooks';
+import { Button, IconButton } from '../common/Button';
+import { Callout } from '../common/Card';
+import { DateField } from '../common/fields/DateField';
+import { TextField } from '../common/fields/TextField';
+import { FormPage } from '../common/FormPage';
+import { useGoBack } from '../common/Page';
+import { useRecordForm } from '../common/useForm';
+import { WithRecord } from '../common/WithRecord';
+import { useOpenRecord } from '../notifications/useOpenRecord';
+import { completeTask } from './completion';
+import { AssigneeField, LinkFields, ReminderField, TypeField } from './TaskFields';
+
+type Task = Row<'activities'>;
+
+const USUAL_REMINDER_MIN = 15;
+
+/** The first full hour that is at least half an hour away, so that the usual reminder is still ahead. */
+const comingHour = () => startOfHour(addMinutes(new Date(), 90)).toISOString();
+
+function LinkedRecord({ task: { relatedType, relatedId } }: { task: Task }) {
+  const open = useOpenRecord();
+  const table = relatedTables[relatedType ?? 'account'];
+  const record = useRecord(table, relatedId);
+  if (!record) return null;
+  const title = t('tasks.openLinked', { name: recordName(table, record) });
+  return <Callout title={title} onPress={() => open({ table, id: record.id })} />;
+}
+
+function TaskForm({ task, preset = {} }: { task?: Task; preset: Routes['TaskForm'] }) {
+  const { user, users } = useViewer();
+  const goBack = useGoBack();
+  const { type = 'task', userId = user.id, relatedType = null, relatedId = null } = task ?? preset;
+  const defaults = { type, userId, relatedType, relatedId, dueAt: comingHour(), remindMin: USUAL_REMINDER_MIN };
+  const { form, id, saveThen } = useRecordForm('activities', taskInput, task, defaults);
+  const giver = task && task.createdBy !== task.userId && users.get(task.createdBy);
+  async function remove() {
+    await removeWithUndo('activities', [id], t('tasks.deleted'));
+    goBack();
+  }
+  const finish = saveThen(async () => {
+    await completeTask(id);
+    goBack();
+  });
+  const action = task?.deletedAt
+    ? { label: t('common.restore'), onPress: () => restore('activities', [id]) }
+    : task?.done
+      ? { label: t('tasks.markOpen'), onPress: () => save('activities', { done: false }, id) }
+      : { label: t('tasks.markDone'), onPress: finish };
+  return (
+    <FormPage
+      title={task ? t(`common.activityTypes.${type}`) : t(type === 'meeting' ? 'tasks.newMeeting' : 'tasks.newTask')}
+      subtitle={dotted(
+        task?.deletedAt ? t('tasks.deleted') : task?.done && t('tasks.done'),
+        giver && t('tasks.assignedBy', { name: giver.name }),
+      )}
+      recordId={task?.id}
+      actions={task && !task.deletedAt && <IconButton label={t('common.delete')} icon="trash-2" onPress={remove} />}
+      form={form}
+      onSubmit={saveThen(goBack)}
+      footer={task && <Button kind="outline" {...action} />}
+    >
+      {task && <LinkedRecord task={task} />}
+      <TextField name="title" label={t('tasks.title')} required autoFocus={!task} />
+      <TypeField current={type} />
+      <DateField name="dueAt" label={t('tasks.due')} withTime required />
+      <ReminderField />
+      <AssigneeField current={userId} />
+      <LinkFields />
+      <TextField name="notes" label={t('tasks.notes')} kind="notes" />
+    </FormPage>
+  );
+}
+
+export const TaskFormScreen = ({ route }: ScreenProps<'TaskForm'>) => (
+  <WithRecord table="activities" id={route.params?.id}>
+    {(task) => <TaskForm task={task} preset={route.params} />}
+  </WithRecord>
+);
