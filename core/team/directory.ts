@@ -72,3 +72,10 @@ export function escalationTo(directory: Directory, userId: string): string[] {
 /** The people whom a viewer may give work to. */
 export const activeTeam = ({ users, team }: Viewer) =>
   [...users.values()].filter(({ id, active }) => active && team.has(id));
+
+/** Whom a user may report to without the line running in a circle. With no id, whom a newcomer may. */
+export const eligibleManagers = (viewer: Viewer, userId?: string) =>
+  activeTeam(viewer).filter(
+    ({ id, role }) =>
+      role !== 'rep' && id !== userId && !managersAbove(viewer, id).some((above) => above.id === userId),
+  );

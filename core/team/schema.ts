@@ -37,6 +37,8 @@ export const users = defineTable({
   locationConsent: column.bool(),
   /** Raised when what she may see changes wholesale, which makes her phone reload. */
   accessGeneration: derived(column.number()),
+  /** Raised when her password changes, which ends her access tokens at once. */
+  passwordGeneration: derived(column.number()),
   lastLat: derived(column.optionalNumber()),
   lastLng: derived(column.optionalNumber()),
   lastLocationAt: derived(column.optionalText()),
@@ -81,4 +83,9 @@ export const userInput = z.strictObject({
   name: inputs.requiredText('Name'),
   phone: inputs.optionalPhone,
   locationConsent: z.boolean(),
+  role: inputs.oneOf('Role', roles),
+  managerId: inputs.id('Manager').nullable(),
+  active: z.boolean(),
+  /** Who takes over her open work. */
+  transferToId: inputs.id('Colleague').nullish(),
 });

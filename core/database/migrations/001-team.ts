@@ -35,6 +35,7 @@ export async function createTeam(db: Migrating) {
       active: 'integer not null',
       locationConsent: 'integer not null',
       accessGeneration: 'integer not null',
+      passwordGeneration: 'integer not null',
       lastLat: 'double precision',
       lastLng: 'double precision',
       lastLocationAt: 'text',
