@@ -1,0 +1,109 @@
+import Big from 'big.js';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { sumMinorUnits, type Reading } from '../database/reading';
+import { roundMoney } from '../money/amounts';
+import { dealUnits, rowCount, totalOf } from './arithmetic';
+import { peopleIn, rangeOf, type Lens } from './lens';
+import { openDeals, stageIdsOf } from './sets';
+
+export const steps = ['opening', 'new', 'reopened', 'movedIn', 'raised', 'lowered', 'won', 'lost', 'movedOut', 'deleted', 'today'] as const;
+export type Step = (typeof steps)[number];
+
+/** Something about a field's first edit since `start`; null if it has had none. */
+const firstEdit = <Value>(field: string, start: string, value: Expression<Value>) =>
+  // `fieldTimes` names every edited field, which spares most deals the look-up.
+  sql<Value | null>`case when deals."updatedAt" >= ${start} and deals."fieldTimes" like ${`%"${field}"%`} then (
+    select ${value} from "fieldChanges" as edit
+    where edit."recordId" = deals.id and edit.at >= ${start} and edit.field = ${field} and edit.lost = 0
+    order by edit.at, edit."createdAt" limit 1
+  ) end`;
+
+const earlierValue = sql<string>`edit."fromValue"`;
+
+/** Moves are read from `stageChanges`, which a phone writes itself, so a deal closed offline counts at once. */
+const wasOpen = (reading: Reading, start: string) => sql<SqlBool>`(deals."stageEnteredAt" < ${start} or coalesce((
+    select move."fromStageId" from "stageChanges" as move
+    where move."dealId" = deals.id and move.at >= ${start} order by move.at limit 1
+  ), deals."stageId") in (${sql.join(stageIdsOf(reading, 'open'))}))`;
+
+/**
+ * Each deal that was in the scope's pipeline during the period, with how it came in and how it went out.
+ * It reads other teams' deals to find those that left, so it is for the phone, which holds only what its user may see.
+ */
+function flows(reading: Reading, lens: Lens) {
+  const { start } = rangeOf(reading, lens);
+  const people = sql.join(peopleIn(reading, lens.scope));
+  const wasDeleted = firstEdit('deletedAt', start, sql<number>`case when ${earlierValue} is null then 0 else 1 end`);
+  const earlierAmount = firstEdit('amount', start, sql<number>`cast(replace(${earlierValue}, '.', '') as bigint)`);
+  const cameIn = sql<Step>`case
+    when coalesce(${firstEdit('ownerId', start, earlierValue)}, deals."ownerId") not in (${people}) then 'movedIn'
+    when deals."createdAt" >= ${start} then 'new'
+    when ${wasOpen(reading, start)} and coalesce(${wasDeleted}, 0) = 0 then 'opening'
+    else 'reopened' end`;
+  const wentOut = sql<Step>`case
+    when deals."ownerId" not in (${people}) then 'movedOut'
+    when deals."deletedAt" is not null then 'deleted'
+    when deals."closedAt" is null then 'today'
+    when deals."lostReason" is null then 'won'
+    else 'lost' end`;
+  return reading.db
+    .with(
+      (named) => named('flows').materialized(),
+      (db) =>
+        db
+          .selectFrom('deals')
+          .select(['id', 'amount', sql<number>`coalesce(${earlierAmount}, amount)`.as('earlier'), cameIn.as('cameIn'), wentOut.as('wentOut')])
+          .where('orgId', '=', reading.org.id)
+          .where(sql<SqlBool>`coalesce("closedAt", ${start}) >= ${start} and coalesce("deletedAt", ${start}) >= ${start}`),
+    )
+    .selectFrom('flows')
+    .where((eb) => eb.or([eb('cameIn', 'in', ['opening', 'new']), eb('wentOut', 'in', ['today', 'won', 'lost'])]));
+}
+
+const isInflow = (step: Step) => steps.indexOf(step) < steps.indexOf('raised');
+
+/** The deals of one step, each with the amount that it adds to the step. A deal that came in counts at today's amount. */
+export function dealsInStep(reading: Reading, lens: Lens, step: Step) {
+  const all = flows(reading, lens);
+  if (step === 'raised' || step === 'lowered') {
+    return all
+      .where('cameIn', '=', 'opening')
+      .whereRef('amount', step === 'raised' ? '>' : '<', 'earlier')
+      .select(['id', sql<number>`abs(amount - earlier)`.as('units')]);
+  }
+  return all
+    .where(isInflow(step) ? 'cameIn' : 'wentOut', '=', step)
+    .select(['id', sql.ref<number>(step === 'opening' ? 'earlier' : 'amount').as('units')]);
+}
+
+export const earlierCloseDate = (reading: Reading, lens: Lens) => firstEdit('expectedClose', rangeOf(reading, lens).start, earlierValue);
+
+/** Open deals whose date is later than it was when the period began. */
+export const slippedDeals = (reading: Reading, lens: Lens) =>
+  openDeals(reading, lens).where('deals.closeDatePushes', '>', 0).where(earlierCloseDate(reading, lens), '<', sql.ref<string>('deals.expectedClose'));
+
+/** From the pipeline when the period began to today's. `from` and `to` are the levels that each step spans. */
+export async function waterfall(reading: Reading, lens: Lens) {
+  const groups = await flows(reading, lens)
+    .select(['cameIn', 'wentOut', rowCount, sumMinorUnits('amount').as('units'), sumMinorUnits('earlier').as('earlierUnits')])
+    .select([sql<number>`case when amount > earlier then 1 when amount < earlier then -1 else 0 end`.as('trend'), sumMinorUnits(sql`abs(amount - earlier)`).as('changeUnits')])
+    .groupBy(['cameIn', 'wentOut', 'trend'])
+    .execute();
+  const opening = groups.filter(({ cameIn }) => cameIn === 'opening');
+  function groupsIn(step: Step) {
+    if (step === 'opening') return opening.map(({ count, earlierUnits }) => ({ count, units: earlierUnits }));
+    if (step !== 'raised' && step !== 'lowered') return groups.filter(({ cameIn, wentOut }) => cameIn === step || wentOut === step);
+    return opening.filter(({ trend }) => trend === (step === 'raised' ? 1 : -1)).map(({ count, changeUnits }) => ({ count, units: changeUnits }));
+  }
+  let level = '0';
+  return {
+    steps: steps.map((step) => {
+      const { count, amount } = totalOf(reading, groupsIn(step));
+      const effect: 'level' | 'gain' | 'loss' = step === 'opening' || step === 'today' ? 'level' : isInflow(step) || step === 'raised' ? 'gain' : 'loss';
+      const from = effect === 'level' ? '0' : level;
+      level = roundMoney(new Big(from)[effect === 'loss' ? 'minus' : 'plus'](amount), reading.org.currency);
+      return { step, effect, count, amount, from, to: level };
+    }),
+    slipped: totalOf(reading, await slippedDeals(reading, lens).select([rowCount, dealUnits]).execute()),
+  };
+}
