@@ -5,6 +5,7 @@ import { activityRules } from '../activities/changes';
 import { caseCommentRules, caseRules } from '../cases/changes';
 import type { TableName } from '../database/tables';
 import { dealRules } from '../deals/dealChanges';
+import { stageRules } from '../deals/stageRules';
 import { leadRules } from '../leads/changes';
 import { productRules } from '../products/changes';
 import { quoteRules } from '../quotes/changes';
@@ -22,6 +23,7 @@ const rulesByTable = {
   accounts: accountRules,
   contacts: contactRules,
   deals: dealRules,
+  stages: stageRules,
   activities: activityRules,
   cases: caseRules,
   caseComments: caseCommentRules,

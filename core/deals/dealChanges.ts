@@ -2,13 +2,14 @@ import type { z } from 'zod';
 import { requireContactOf } from '../accounts/contactChanges';
 import { requireRecord } from '../changes/access';
 import type { Change } from '../changes/Change';
+import * as inputs from '../changes/inputs';
 import { handOver, handOverTasks } from '../changes/ownership';
 import { invalid } from '../changes/refusal';
 import { defineRules } from '../changes/rules';
 import { isLiveQuote } from '../quotes/schema';
 import { addDaysToDate, dateIn } from '../time/calendar';
 import { dealInput } from './schema';
-import { moveDeal, recordStageEntry, resolveStage, standingIn } from './stageMoves';
+import { moveDeal, recordStageEntry, resolveStage, standingIn, undoMove } from './stageMoves';
 
 const DAYS_TO_CLOSE = 30;
 
@@ -30,10 +31,13 @@ export async function createDeal(change: Change, id: string, input: z.output<typ
 }
 
 export const dealRules = defineRules('deals', {
-  input: dealInput,
-  actions: ['stageId', 'lostReason', 'accountId'],
-  create: (change, id, input, { ownerId }) => createDeal(change, id, input, ownerId),
-  async update(change, deal, { stageId, lostReason, accountId, ...fields }) {
+  input: dealInput.extend({ undoMoveTo: inputs.id('Stage').optional() }),
+  actions: ['stageId', 'lostReason', 'accountId', 'undoMoveTo'],
+  create(change, id, { undoMoveTo, ...input }, { ownerId }) {
+    if (undoMoveTo) throw invalid('A new deal has no move to undo.');
+    return createDeal(change, id, input, ownerId);
+  },
+  async update(change, deal, { stageId, lostReason, accountId, undoMoveTo, ...fields }) {
     if (accountId && accountId !== deal.accountId) throw invalid('A deal stays with its customer.', 'accountId');
     await requireContactOf(change, deal.accountId, fields.contactId);
     const kept = change.winners('deals', deal, fields);
@@ -42,7 +46,8 @@ export const dealRules = defineRules('deals', {
       ...kept,
       closeDatePushes: deal.closeDatePushes + Number(isPushedBack),
     });
-    if (stageId || lostReason !== undefined) await moveDeal(change, saved, stageId ?? deal.stageId, lostReason);
+    if (undoMoveTo) await undoMove(change, saved, undoMoveTo);
+    else if (stageId || lostReason !== undefined) await moveDeal(change, saved, stageId ?? deal.stageId, lostReason);
   },
   async afterReassign(change, { id, ownerId }, from) {
     await handOver(change, 'quotes', (await change.where('quotes', 'dealId', id)).filter(isLiveQuote), from, ownerId);

@@ -4,7 +4,8 @@ import { customValuesInput, type CustomValue } from '../customFields/schema';
 import { column, defineTable, derived } from '../database/columns';
 import { searchText } from '../text/search';
 
-export type StageKind = 'open' | 'won' | 'lost';
+export const stageKinds = ['open', 'won', 'lost'] as const;
+export type StageKind = (typeof stageKinds)[number];
 
 export const stages = defineTable({
   name: column.text(),
@@ -15,6 +16,21 @@ export const stages = defineTable({
   idleDays: column.optionalNumber(),
   /** Where its deals went when it was removed. */
   replacedById: column.optionalText(),
+});
+
+const wholeNumber = (label: string, min: number, max: number) => {
+  const advice = `${label} must be a whole number from ${min} to ${max}`;
+  return z.int(advice).min(min, advice).max(max, advice);
+};
+
+export const stageInput = z.strictObject({
+  name: inputs.requiredText('Name', 60),
+  kind: inputs.oneOf('Kind', stageKinds).optional(),
+  probabilityPct: wholeNumber('Probability', 0, 100).optional(),
+  idleDays: wholeNumber('Idle days', 1, 999).nullish(),
+  order: wholeNumber('Order', 0, 1_000_000).optional(),
+  /** Removes the stage, and sends its deals to this one. */
+  replacedById: inputs.id('Destination').optional(),
 });
 
 export const defaultStages = [
@@ -64,11 +80,20 @@ export const dealInput = z.strictObject({
   sourceId: inputs.optionalText('Source id'),
 });
 
-/** One entry into a stage. A new deal's first entry comes from no stage. */
+/** What a move replaced, apart from the stage. */
+interface Standing {
+  lostReason: string | null;
+  closedAt: string | null;
+  stageEnteredAt: string;
+  lastOpenStageId: string | null;
+}
+
+/** One entry into a stage. A new deal's first entry comes from no stage, and an undone move is deleted. */
 export const stageChanges = defineTable({
   dealId: column.text(),
   fromStageId: column.optionalText(),
   toStageId: column.text(),
   userId: column.text(),
   at: column.text(),
+  previous: derived(column.json<Standing | null>(null)),
 });

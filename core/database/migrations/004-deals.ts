@@ -37,7 +37,12 @@ export async function createDeals(db: Migrating) {
       nextStepAt: 'text',
       search: 'text not null',
     },
-    [['accountId'], ['ownerId', 'closedAt'], ['stageId', 'expectedClose']],
+    [
+      ['accountId'],
+      ['ownerId', 'closedAt'],
+      // Orders a column of the board, and adds it up without reading the deals themselves.
+      ['stageId', 'closedAt', 'expectedClose', 'deletedAt', 'ownerId', 'amount'],
+    ],
   );
   await createSyncedTable(
     db,
@@ -48,6 +53,7 @@ export async function createDeals(db: Migrating) {
       toStageId: 'text not null',
       userId: 'text not null',
       at: 'text not null',
+      previous: 'text not null',
     },
     [['dealId', 'at']],
   );
