@@ -35,7 +35,8 @@ const builds = {
       const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
       rmSync('dist/server', { recursive: true, force: true });
       await build({
-        entryPoints: ['server/cli/main.ts'],
+        entryPoints: ['server/cli/main.ts', 'server/imports/workbookWorker.js'],
+        entryNames: '[name]',
         outdir: 'dist/server',
         bundle: true,
         splitting: true,

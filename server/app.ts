@@ -10,15 +10,17 @@ import type { z } from 'zod';
 import { authenticate } from './auth/caller';
 import { inviteRoutes, signInRoutes } from './auth/routes';
 import { signingKey } from './auth/secrets';
+import { exportRoutes } from './exports/routes';
 import { answerError } from './http/errors';
 import type { Routes } from './http/routes';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
+import { importRoutes } from './imports/routes';
 import { notificationRoutes } from './notifications/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
-const signedInRoutes: Routes[] = [inviteRoutes, syncRoutes, notificationRoutes];
+const signedInRoutes: Routes[] = [inviteRoutes, syncRoutes, importRoutes, exportRoutes, notificationRoutes];
 
 interface AppOptions {
   /** The folder holding the app's browser build. Without it only the API is served. */

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
-import { program } from 'commander';
+import { importKinds } from '@sales-crm/core/transfer/contract';
+import { Argument, Option, program } from 'commander';
 import { readSettings } from '../settings';
 
 // This file runs bundled, as dist/server/main.js, beside dist/web.
@@ -12,6 +13,22 @@ program
   .command('serve')
   .description('serve the API and the app')
   .action(async () => void (await (await import('./serve')).serve(readSettings(process.env), webRoot)));
+
+program
+  .command('import')
+  .description('import a CSV file or an Excel workbook')
+  .addArgument(new Argument('<list>').choices(importKinds))
+  .argument('<file>')
+  .option('--as <email>', 'the user who imports')
+  .option('--dry-run', 'print the rows as read, as JSON, and save nothing')
+  .addOption(new Option('--duplicates <action>', 'for records that exist').choices(['skip', 'update']).default('skip'))
+  .addOption(new Option('--decimal <mark>', 'the decimal mark in numbers').choices(['.', ',']))
+  .addOption(new Option('--dates <order>', 'whether the day or the month comes first').choices(['dmy', 'mdy']))
+  .option('--encoding <name>', 'of a CSV file, such as windows-1252', 'utf-8')
+  .option('--sheet <name>', 'of a workbook')
+  .option('--column <header=field...>', 'what a column holds; with no field it is left out')
+  .option('--value <topic:value=meaning...>', 'what an unknown stage, status, source, owner or role means')
+  .action(async (kind, file, options) => (await import('./import')).importFile(kind, file, options));
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message);

@@ -1,5 +1,6 @@
 import type { Tables } from '@sales-crm/core/database/tables';
 import type { Role } from '@sales-crm/core/team/schema';
+import type { ImportProgress } from '@sales-crm/core/transfer/contract';
 import type { Kysely } from 'kysely';
 
 /** The shared tables, and those that never leave the server. */
@@ -10,6 +11,16 @@ export interface ServerTables extends Tables {
   readers: { recordId: string; tableName: string; userId: string; orgId: string; stamp: number; current: number };
   /** What became of each outbox item. `written` lists the records it changed, as JSON. */
   verdicts: { userId: string; id: string; stamp: number; code: string | null; reason: string | null; written: string };
+  /** `head`, `plan` and `removedUpTo` are JSON, as are a chunk's `rows` and a refusal's `cells`. */
+  imports: ImportProgress & {
+    orgId: string;
+    userId: string;
+    head: string;
+    plan: string | null;
+    removedUpTo: string | null;
+  };
+  importChunks: { importId: string; position: number; rows: string };
+  importRefusals: { importId: string; row: number; reason: string; cells: string };
   counters: { orgId: string; name: string; value: number };
   notifications: {
     id: string;

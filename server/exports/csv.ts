@@ -1,0 +1,32 @@
+import { Readable } from 'node:stream';
+import { setImmediate as breathe } from 'node:timers/promises';
+import * as inputs from '@sales-crm/core/changes/inputs';
+import { writeCellText } from '@sales-crm/core/transfer/cellText';
+import type { DecimalMark } from '@sales-crm/core/transfer/numbers';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+export const csvQuery = z.object({ decimal: inputs.oneOf('decimal', ['.', ',']).default('.') });
+
+type Pages = AsyncIterable<string[][]>;
+
+/** Excel needs the byte-order mark to see UTF-8, and expects semicolons wherever the decimal mark is a comma. */
+async function* csvText(decimal: DecimalMark, pages: Pages) {
+  const { default: Papa } = await import('papaparse');
+  const delimiter = decimal === ',' ? ';' : ',';
+  // Quoted, a cell cannot be split into a formula by a spreadsheet that expects the other separator.
+  const quotes = (cell: string) => /[,;\t]/.test(cell);
+  yield '\ufeff';
+  for await (const rows of pages) {
+    const cells = rows.map((row) => row.map(writeCellText));
+    if (cells.length > 0) yield `${Papa.unparse(cells, { delimiter, quotes })}\r\n`;
+    await breathe();
+  }
+}
+
+export const sendCsv = (reply: FastifyReply, name: string, decimal: DecimalMark, pages: Pages) =>
+  reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${name}.csv"`)
+    .header('cache-control', 'no-store')
+    .send(Readable.from(csvText(decimal, pages), { objectMode: false }));

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { applyChange, editTime } from '@sales-crm/core/changes/applyChange';
+import { invalid, Refusal } from '@sales-crm/core/changes/refusal';
+import { underSavepoint } from '@sales-crm/core/database/savepoint';
+import { sharedTables } from '@sales-crm/core/database/tables';
+import type { Viewer } from '@sales-crm/core/team/directory';
+import { rowsDone, type ImportChoices } from '@sales-crm/core/transfer/contract';
+import type { ServerDatabase, ServerTables } from '../database/tables';
+import type { Services } from '../services';
+import { missingFields, type Mapping } from './columns';
+import { draftOf } from './drafts';
+import { RowEdits, type EditSetting } from './edits';
+import { CHUNK_ROWS, chunksOf, idPrefixOf, readChunk, recordIdOf, sourceOf, updateJob, type Job } from './jobs';
+import { layoutOf } from './layout';
+import { Matcher } from './matching';
+import { readRow } from './rows';
+import { advance, type Step } from './steps';
+import { survey, type Conventions } from './survey';
+import type { SheetRow } from './table';
+
+/** Fixed at the start, so that every row is read alike. */
+interface Plan extends Pick<ImportChoices, 'answers' | 'duplicates'> {
+  mapping: Mapping;
+  conventions: Conventions;
+}
+
+/** Fixes the choices and lets the import run. Refused while anything about the file is unsettled. */
+export async function startImport(db: ServerDatabase, viewer: Viewer, job: Job, choices: ImportChoices) {
+  if (job.status !== 'uploaded') return;
+  const layout = layoutOf(await sourceOf(db, viewer, job), choices, viewer);
+  const missing = missingFields(layout.kind, layout.fields, layout.mapping);
+  if (missing.length > 0) throw invalid(`This file has no column for: ${missing.join(', ')}.`);
+  const { conventions, questions } = await survey(layout, chunksOf(db, job));
+  const open = questions.find(({ answer }) => !answer);
+  if (open) throw invalid(`Say what "${open.value}" means, in row ${open.row} of the column ${open.column}.`);
+  const plan: Plan = { answers: choices.answers, duplicates: choices.duplicates, mapping: layout.mapping, conventions };
+  await db
+    .updateTable('imports')
+    .set({ status: 'running', plan: JSON.stringify(plan) })
+    .where('id', '=', job.id)
+    .where('status', '=', 'uploaded')
+    .execute();
+}
+
+/** One row's edits are one change, saved whole or not at all. */
+function save({ transaction, viewer }: Step, { edits, at }: RowEdits) {
+  const id = randomUUID();
+  return underSavepoint(transaction.db, () =>
+    transaction.change(viewer, id, editTime({ payload: { updatedAt: at } }, transaction.now), async (change) => {
+      for (const edit of edits) await applyChange(change, { id, op: 'upsert', ...edit });
+    }),
+  );
+}
+
+async function importSomeRows(step: Step) {
+  const { transaction, viewer, job, hasTime } = step;
+  const { db } = transaction;
+  const { mapping, conventions, answers, duplicates } = JSON.parse(job.plan as string) as Plan;
+  const layout = { ...layoutOf(await sourceOf(db, viewer, job), { columns: {}, answers }, viewer), mapping };
+  const setting: EditSetting = {
+    viewer,
+    duplicates,
+    tag: job.tag,
+    matcher: new Matcher(sharedTables(db), viewer, (id) => id.startsWith(idPrefixOf(job))),
+    newId: (row, table) => recordIdOf(job, row, table),
+  };
+  const counts = { created: job.created, updated: job.updated, skipped: job.skipped, refused: job.refused };
+  const refusals: ServerTables['importRefusals'][] = [];
+
+  async function importRow(row: SheetRow) {
+    try {
+      const edits = await RowEdits.of(setting, job.kind, row.row, draftOf(job.kind, readRow(layout, conventions, row)));
+      if (edits.edits.length > 0) await save(step, edits);
+      return edits.outcome;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refusals.push({ importId: job.id, row: row.row, reason: error.reason, cells: JSON.stringify(row.cells) });
+      return 'refused';
+    }
+  }
+
+  const chunk = await readChunk(db, job, Math.floor(rowsDone(job) / CHUNK_ROWS));
+  for (const row of chunk.slice(rowsDone(job) % CHUNK_ROWS)) {
+    counts[await importRow(row)] += 1;
+    if (!hasTime()) break;
+  }
+  if (refusals.length > 0) await db.insertInto('importRefusals').values(refusals).execute();
+  const isDone = rowsDone({ ...job, ...counts }) === job.total;
+  if (isDone) await db.deleteFrom('importChunks').where('importId', '=', job.id).execute();
+  return updateJob(db, job, { ...counts, status: isDone ? 'done' : 'running' });
+}
+
+/** Imports rows for about a second. Call it until the status is no longer `running`. */
+export const continueImport = (services: Services, viewer: Viewer, id: string) =>
+  advance(services, viewer, id, 'running', importSomeRows);
