@@ -3,29 +3,48 @@
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname, join, relative, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 process.chdir(join(dirname(fileURLToPath(import.meta.url)), '..'));
 
 const run = (command, options = {}) => execSync(command, { stdio: ['ignore', 2, 2], ...options });
 
-function filesUnder(path) {
+const NOT_SOURCE = /^(node_modules|\..*|tests|android|ios)$|\.test\./;
+
+function filesUnder(path, leftOut) {
   if (!statSync(path).isDirectory()) return [path];
-  const names = readdirSync(path).filter((name) => !/^(node_modules|\..*|tests|android|ios)$|\.test\./.test(name));
-  return names.sort().flatMap((name) => filesUnder(join(path, name)));
+  const names = readdirSync(path).filter((name) => !leftOut?.test(name));
+  return names.sort().flatMap((name) => filesUnder(join(path, name), leftOut));
 }
 
 /** Runs `make` unless `marker` shows that it last ran on these same sources. */
 async function whenStale(marker, sources, make) {
   const hash = createHash('sha256');
-  for (const file of sources.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
+  for (const file of sources.flatMap((source) => filesUnder(source, NOT_SOURCE)))
+    hash.update(file).update(readFileSync(file));
   const fingerprint = hash.digest('hex');
   if (existsSync(marker) && readFileSync(marker, 'utf8') === fingerprint) return;
   await make();
   mkdirSync(dirname(marker), { recursive: true });
   writeFileSync(marker, fingerprint);
+}
+
+/** Tells the service worker which files to keep, and compresses each file ahead of time. */
+async function finishWebBuild() {
+  const worker = join('dist/web', 'service-worker.js');
+  const kept = filesUnder('dist/web').filter((file) => file !== worker);
+  const files = kept.map((file) => encodeURI(`/${relative('dist/web', file).replaceAll(sep, '/')}`));
+  const version = createHash('sha256').update(files.join()).digest('hex');
+  writeFileSync(worker, `const BUILD = ${JSON.stringify({ version, files })};\n${readFileSync(worker, 'utf8')}`);
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } };
+  const compress = async (file) => {
+    writeFileSync(`${file}.gz`, await promisify(gzip)(readFileSync(file)));
+    writeFileSync(`${file}.br`, await promisify(brotliCompress)(readFileSync(file), brotli));
+  };
+  await Promise.all(kept.filter((file) => /\.(js|css|wasm|ttf)$/.test(file)).map(compress));
 }
 
 const builds = {
@@ -53,9 +72,7 @@ const builds = {
         cwd: 'mobile',
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       });
-      for (const file of filesUnder('dist/web').filter((name) => /\.(js|css|wasm|ttf)$/.test(name))) {
-        writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
-      }
+      return finishWebBuild();
     }),
 };
 

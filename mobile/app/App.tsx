@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { EntranceScreen } from '../components/authentication/EntranceScreen';
@@ -14,6 +13,7 @@ import { ViewerContext } from '../store/hooks';
 import { start } from '../store/session';
 import { reduxStore, useAppSelector } from '../store/store';
 import { fonts } from '../theme/theme';
+import { GestureRoot } from './GestureRoot';
 import { Navigation } from './Navigation';
 
 void preventAutoHideAsync();
@@ -36,14 +36,14 @@ export function App() {
   useEffect(() => void (canDraw && hideAsync()), [canDraw]);
   return (
     <Provider store={reduxStore}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
           {canDraw && <CurrentScreen />}
           <DialogHost />
           <ToastHost />
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Provider>
   );
 }

@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { CrashGuard } from '../components/common/CrashGuard';
 import { TabBar } from '../components/common/TabBar';
+import { keepForOffline } from '../device/keepForOffline';
 import { t } from '../i18n/i18n';
 import { colors } from '../theme/theme';
 import { Companions } from './Companions';
@@ -45,6 +46,7 @@ function Tabs() {
 
 /** One stack around the tabs. */
 export function Navigation() {
+  useEffect(keepForOffline, []);
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
       <Stack.Navigator screenOptions={stackOptions} screenLayout={guarded}>

@@ -58,6 +58,12 @@ export class Phone {
     await this.page.goto(`${this.address}/app/${path}`);
   }
 
+  async reload() {
+    // After going back, the address bar follows the screen a moment later.
+    await this.page.waitForTimeout(500);
+    await this.page.reload();
+  }
+
   async signIn({ session }: Client) {
     await this.page.goto(this.address);
     await this.fill({ 'E-mail': session.user.email, Password: PASSWORD });

@@ -12,4 +12,11 @@ export const browserOptions = {
   args: ['--disable-gpu', '--disable-quic'],
 };
 
-export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US', timezoneId: 'UTC' };
+export const phone = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  // Playwright cannot intercept requests that pass through a service worker.
+  serviceWorkers: 'block' as const,
+};
