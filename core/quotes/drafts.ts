@@ -8,23 +8,17 @@ import { addDaysToDate, dateIn } from '../time/calendar';
 import { recordEvent } from './events';
 import type { DraftEdit } from './input';
 import { mergeLines, newLine, pricedFields } from './lineEdits';
+import { issueNumber } from './numbers';
 import type { QuoteKind } from './schema';
 
 type Quote = Row<'quotes'>;
 
 const VALID_DAYS = 30;
-const PREFIXES = { quotation: 'Q', order: 'SO' };
 
 export const taxRateFor = ({ org }: Directory, { taxExempt }: Row<'accounts'>) => (taxExempt ? '0' : org.taxRatePct);
 
 export const defaultValidity = ({ at, viewer }: Change, kind: QuoteKind) =>
   kind === 'quotation' ? addDaysToDate(dateIn(at, viewer.org.timeZone), VALID_DAYS) : null;
-
-async function issueNumber({ authority, now, viewer }: Change, kind: QuoteKind) {
-  if (!authority) return null;
-  const series = `${PREFIXES[kind]}-${dateIn(now, viewer.org.timeZone).slice(0, 4)}`;
-  return `${series}-${String(await authority.nextNumber(series)).padStart(4, '0')}`;
-}
 
 export async function insertQuote(change: Change, id: string, fields: Fields<'quotes'> & { kind: QuoteKind }) {
   const quote = await change.insert('quotes', id, {

@@ -30,6 +30,21 @@ program
   .option('--value <topic:value=meaning...>', 'what an unknown stage, status, source, owner or role means')
   .action(async (kind, file, options) => (await import('./import')).importFile(kind, file, options));
 
+program
+  .command('backup')
+  .argument('<file>')
+  .description('write the whole database to a file; servers can keep running')
+  .action(async (file: string) => (await import('./backupCommands')).backupCommand(readSettings(process.env), file));
+
+program
+  .command('restore')
+  .argument('<file>')
+  .description('fill an empty database, SQLite or PostgreSQL, from a backup')
+  .option('--skip-numbers <count>', 'how far quotation and order numbers skip ahead', '1000')
+  .action(async (file: string, { skipNumbers }: { skipNumbers: string }) =>
+    (await import('./backupCommands')).restoreCommand(readSettings(process.env), file, skipNumbers),
+  );
+
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);

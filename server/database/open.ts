@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { migrate } from '@sales-crm/core/database/migrate';
 import { sharedMigrations } from '@sales-crm/core/database/migrations/index';
@@ -6,11 +6,15 @@ import type { Settings } from '../settings';
 import { serverMigrations } from './migrations/index';
 import type { Engine } from './tables';
 
+type Whereabouts = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+
+/** In the order that they are applied. */
+export const migrationSeries = { shared: sharedMigrations, server: serverMigrations };
+
 /** Brings a database up to date, or closes it and throws. */
 export async function migrated(engine: Engine) {
   try {
-    await migrate(engine.db, 'shared', sharedMigrations);
-    await migrate(engine.db, 'server', serverMigrations);
+    for (const [series, migrations] of Object.entries(migrationSeries)) await migrate(engine.db, series, migrations);
     return engine;
   } catch (error) {
     await engine.db.destroy();
@@ -18,9 +22,13 @@ export async function migrated(engine: Engine) {
   }
 }
 
-/** Opens the configured database. Each engine's library is loaded only when it is the one in use. */
-export async function openEngine({ databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>) {
-  if (databaseUrl) return migrated((await import('./postgres')).postgresEngine(databaseUrl));
+/** Connects to the configured database as it is. Each engine's library is loaded only when it is the one in use. */
+export async function connectEngine({ databaseUrl, dataDir }: Whereabouts, { mustExist = false } = {}) {
+  if (databaseUrl) return (await import('./postgres')).postgresEngine(databaseUrl);
+  const file = join(dataDir, 'crm.sqlite');
+  if (mustExist && !existsSync(file)) throw new Error(`There is no database in ${dataDir}. Check CRM_DATA_DIR.`);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return migrated((await import('./sqlite')).sqliteEngine(join(dataDir, 'crm.sqlite')));
+  return (await import('./sqlite')).sqliteEngine(file);
 }
+
+export const openEngine = async (whereabouts: Whereabouts) => migrated(await connectEngine(whereabouts));

@@ -53,4 +53,6 @@ export interface Engine {
   db: ServerDatabase;
   /** Runs reads that all see the database as it was at one moment. */
   snapshot<Result>(read: (db: ServerDatabase) => Promise<Result>): Promise<Result>;
+  /** Every row of a table, some at a time. Call it inside a snapshot. */
+  scan(db: ServerDatabase, table: string): AsyncIterable<Record<string, unknown>[]>;
 }
