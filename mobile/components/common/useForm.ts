@@ -25,7 +25,8 @@ export function useForm<Input extends FieldValues, Output>(schema: z.ZodType<Out
       try {
         await action(values);
       } catch (error) {
-        const field = error instanceof Refusal && error.field && error.field in form.getValues() ? error.field : 'root';
+        const named = (error instanceof Refusal && error.field) || '';
+        const field = named.replace(/^custom\..*/, 'custom') in form.getValues() ? named : 'root';
         form.setError(field as Path<Input>, { message: reasonOf(error) });
       }
     })();
