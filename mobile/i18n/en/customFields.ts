@@ -1,1 +1,18 @@
-export const customFields = {} as const;
+export const customFields = {
+  title: 'Custom fields',
+  tables: { leads: 'Leads', accounts: 'Customers', deals: 'Deals' },
+  types: { text: 'Text', number: 'Number', date: 'Date', choice: 'Choice', yesNo: 'Yes or no' },
+  empty: 'No custom fields here yet',
+  emptyHint: 'Add what your team needs to know, such as a fleet size or a renewal date.',
+  add: 'Add field',
+  editTitle: 'Edit field',
+  label: 'Label',
+  type: 'Type',
+  choices: 'Choices',
+  choicesHint: 'One choice per line',
+  alsoFor: { accounts: 'Also add to customers', deals: 'Also add to deals' },
+  alsoForHint: 'The value then carries over when a lead is converted.',
+  moveUp: 'Move {{label}} up',
+  removed: 'Field removed',
+  adminOnly: 'Only an admin can change custom fields',
+} as const;
