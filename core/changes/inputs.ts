@@ -4,7 +4,7 @@ import { AMOUNT_LIMIT } from '../money/amounts';
 
 /** The pieces from which each input's rules are declared once, for forms and for the server. */
 
-const LINE_LIMIT = 200;
+export const LINE_LIMIT = 200;
 export const NOTE_LIMIT = 20_000;
 
 // PostgreSQL cannot store NUL, and half a surrogate pair does not survive UTF-8.

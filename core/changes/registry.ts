@@ -3,6 +3,7 @@ import { accountRules } from '../accounts/accountChanges';
 import { contactRules } from '../accounts/contactChanges';
 import { activityRules } from '../activities/changes';
 import { caseCommentRules, caseRules } from '../cases/changes';
+import { templateRules } from '../contact/templates';
 import type { TableName } from '../database/tables';
 import { dealRules } from '../deals/dealChanges';
 import { stageRules } from '../deals/stageRules';
@@ -20,6 +21,7 @@ const rulesByTable = {
   products: productRules,
   quotes: quoteRules,
   leads: leadRules,
+  templates: templateRules,
   accounts: accountRules,
   contacts: contactRules,
   deals: dealRules,

@@ -1,4 +1,5 @@
 // Contact
+import { ContactSheets } from '../components/contact/ContactSheets';
 
 // Reminders, notifications and location
 
@@ -7,6 +8,7 @@ export function Companions() {
   return (
     <>
       {/* Contact */}
+      <ContactSheets />
 
       {/* Reminders, notifications and location */}
     </>
