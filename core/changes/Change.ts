@@ -52,6 +52,7 @@ export class Change {
   /** The ids of the rows it looked at, from which the phone learns what an item depends on. */
   readonly reads = new Set<string>();
   readonly store: RowStore;
+  private readonly fetched = new Map<string, AnyRow | undefined>();
 
   constructor({ db, viewer, itemId, at, now, authority }: ChangeSetting) {
     this.db = db;
@@ -65,7 +66,7 @@ export class Change {
 
   /** A record of this organisation, deleted or not. Says nothing of who may see it. */
   async get<T extends TableName>(table: T, id: string): Promise<Row<T> | undefined> {
-    const row = (this.written(table, id) ?? (await this.store.get(table, id))) as AnyRow | undefined;
+    const row = await this.find(table, id);
     if (row?.orgId !== this.viewer.org.id) return undefined;
     this.reads.add(id);
     return row as Row<T>;
@@ -78,7 +79,7 @@ export class Change {
   }
 
   async insert<T extends TableName>(table: T, id: string, fields: Fields<T>): Promise<Row<T>> {
-    if (await this.store.get(table, id)) throw new Refusal('not_found', 'This record is not available to you.');
+    if (await this.find(table, id)) throw new Refusal('not_found', 'This record is not available to you.');
     const { columns, derive } = definitionOf(table);
     const given: Record<string, unknown> = {
       createdAt: this.at,
@@ -135,6 +136,13 @@ export class Change {
       this.edits.push({ table, recordId: row.id, field, from: current, to: value, lost: true });
     }
     return false;
+  }
+
+  /** A row of any organisation, read at most once. */
+  private async find(table: TableName, id: string) {
+    const key = `${table}/${id}`;
+    if (!this.writes.has(key) && !this.fetched.has(key)) this.fetched.set(key, await this.store.get(table, id));
+    return this.written(table, id) ?? this.fetched.get(key);
   }
 
   private written(table: TableName, id: string) {

@@ -1,15 +1,18 @@
 // Letters that Unicode does not split into a base and an accent.
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
 
-/** Text without case, accents or extra spacing. */
-export const fold = (text: string) =>
+const withoutAccents = (text: string) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[ßøłđæœıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/[ßøłđæœıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+/** Text without case, accents or extra spacing. */
+export function fold(text: string) {
+  const lower = /[^ -~]/.test(text) ? withoutAccents(text) : text.toLowerCase();
+  return lower.replace(/\s+/g, ' ').trim();
+}
 
 /** What two names must share to count as the same; also their sort order. */
 export const nameKey = (name: string) => fold(name).replace(/ /g, '');

@@ -11,11 +11,16 @@ import { stampReaders } from './readers';
 
 /** An open transaction that holds an organisation's lock, and so hands out its stamps in commit order. */
 export class OrgTransaction {
+  /** The time by the organisation's stamps, which never runs backwards even if a server's clock does. */
+  readonly now: string;
+
   private constructor(
     readonly db: ServerDatabase,
     private readonly state: OrgState,
     private roster: Roster,
-  ) {}
+  ) {
+    this.now = new Date(state.stamp / 1000).toISOString();
+  }
 
   static async lock(db: ServerDatabase, orgId: string, directories: Directories, clock: () => Date) {
     // An upsert locks the row on both engines, and gives a new organisation its first stamp.
@@ -28,11 +33,6 @@ export class OrgTransaction {
     const [state] = (await runPrepared(db, 'lock org', build, [orgId])) as [OrgState];
     state.stamp = Math.max(state.stamp, clock().getTime() * 1000);
     return new OrgTransaction(db, state, await directories.roster(db, state));
-  }
-
-  /** The time by the organisation's stamps, which never runs backwards even if a server's clock does. */
-  get now() {
-    return new Date(this.state.stamp / 1000).toISOString();
   }
 
   readonly nextStamp = () => ++this.state.stamp;

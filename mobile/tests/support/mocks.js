@@ -30,11 +30,15 @@ jest.mock('expo-sqlite', () => ({
     return {
       execAsync: async (sql) => void sqlite.exec(sql),
       closeAsync: async () => void sqlite.close(),
-      async getAllAsync(sql, parameters) {
+      async prepareAsync(sql) {
         const statement = sqlite.prepare(sql);
-        return statement.reader
-          ? statement.all(parameters).map((row) => ({ ...row }))
-          : (statement.run(parameters), []);
+        return {
+          async finalizeAsync() {},
+          async executeAsync(parameters) {
+            const rows = statement.reader ? statement.all(parameters) : (statement.run(parameters), []);
+            return { getAllAsync: async () => rows.map((row) => ({ ...row })) };
+          },
+        };
       },
     };
   },
