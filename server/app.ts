@@ -8,9 +8,10 @@ import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { authenticate } from './auth/caller';
-import { inviteRoutes, signInRoutes } from './auth/routes';
+import { signInRoutes, teamRoutes } from './auth/routes';
 import { signingKey } from './auth/secrets';
 import { exportRoutes } from './exports/routes';
+import { refusePlainRequests } from './http/encryption';
 import { answerError } from './http/errors';
 import type { Routes } from './http/routes';
 import { addSecurityHeaders } from './http/securityHeaders';
@@ -20,7 +21,7 @@ import { notificationRoutes } from './notifications/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
-const signedInRoutes: Routes[] = [inviteRoutes, syncRoutes, importRoutes, exportRoutes, notificationRoutes];
+const signedInRoutes: Routes[] = [teamRoutes, syncRoutes, importRoutes, exportRoutes, notificationRoutes];
 
 interface AppOptions {
   /** The folder holding the app's browser build. Without it only the API is served. */
@@ -29,13 +30,20 @@ interface AppOptions {
 }
 
 export async function buildApp(services: Services, { webRoot, logger = false }: AppOptions = {}) {
-  const app = Fastify({ logger, bodyLimit: REQUEST_BYTES_LIMIT }).withTypeProvider<ZodTypeProvider>();
+  const { certificate, trustedProxies } = services.settings;
+  const app = Fastify({
+    ...(certificate && { https: certificate }),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    logger,
+    bodyLimit: REQUEST_BYTES_LIMIT,
+  }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (value) => ({ value: parseOrRefuse(schema, value) }));
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_, reply) =>
     reply.code(404).send({ code: 'not_found', reason: 'There is nothing at this address.' }),
   );
   app.decorateRequest('caller');
+  refusePlainRequests(app, services.settings);
 
   addSecurityHeaders(app);
   await app.register(compress, {

@@ -3,6 +3,11 @@ import * as inputs from '../changes/inputs';
 import type { RecordRef } from '../changes/filing';
 import { tableNames, type AnyRow, type TableName } from '../database/tables';
 
+/** The app names the version of this contract that it speaks. One older than the server still serves is answered 426. */
+export const PROTOCOL_HEADER = 'x-crm-protocol';
+export const PROTOCOL = 1;
+export const OLDEST_PROTOCOL = 1;
+
 export const BATCH_LIMIT = 100;
 export const REQUEST_BYTES_LIMIT = 1_048_576;
 

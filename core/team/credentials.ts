@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as inputs from '../changes/inputs';
 import type { User } from './directory';
-import { organisationInput, roles } from './schema';
+import { organisationInput, roles, type Role } from './schema';
 
 const email = inputs.email.toLowerCase();
 const newPassword = z
@@ -18,7 +18,13 @@ export const registration = z.object({
   password: newPassword,
 });
 
-export const signIn = z.object({ email, password: z.string('Password required').min(1, 'Password required').max(200) });
+const typedPassword = z.string('Password required').min(1, 'Password required').max(200);
+
+export const signIn = z.object({ email, password: typedPassword });
+
+export const passwordChange = z.object({ currentPassword: typedPassword, password: newPassword });
+
+export const passwordReset = z.object({ email, code: inputs.requiredText('Reset code'), password: newPassword });
 
 export const inviteAcceptance = z.object({
   code: inputs.requiredText('Invite code'),
@@ -28,6 +34,20 @@ export const inviteAcceptance = z.object({
 });
 
 export const invitation = z.object({ role: inputs.oneOf('Role', roles), managerId: inputs.id('Manager').nullish() });
+
+export interface Invite {
+  id: string;
+  role: Role;
+  managerId: string | null;
+  createdBy: string;
+  expiresAt: string;
+}
+
+/** An invite or reset code. It is shown once: the server keeps only its hash. */
+export interface IssuedCode {
+  code: string;
+  expiresAt: string;
+}
 
 export interface SessionAnswer {
   accessToken: string;

@@ -1,3 +1,4 @@
+import { OLDEST_PROTOCOL, PROTOCOL_HEADER } from '@sales-crm/core/sync/contract';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/errors';
@@ -26,7 +27,16 @@ export function requireActive(caller: Caller | null) {
   return caller;
 }
 
+interface Claims {
+  sub: string;
+  org: string;
+  gen: number;
+}
+
 export async function authenticate({ db, directories }: Services, request: FastifyRequest) {
-  const { sub, org } = await request.jwtVerify<{ sub: string; org: string }>().catch(() => Promise.reject(signedOut()));
+  if (Number(request.headers[PROTOCOL_HEADER]) < OLDEST_PROTOCOL)
+    throw new HttpError(426, 'app_too_old', 'Update the app to go on syncing. Your edits are kept until you do.');
+  const { sub, org, gen } = await request.jwtVerify<Claims>().catch(() => Promise.reject(signedOut()));
   request.caller = requireActive(await directories.find(db, org, sub));
+  if (gen !== request.caller.viewer.user.passwordGeneration) throw signedOut();
 }

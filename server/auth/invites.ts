@@ -1,44 +1,57 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { forbidden, invalid } from '@sales-crm/core/changes/refusal';
-import type { invitation } from '@sales-crm/core/team/credentials';
-import type { Viewer } from '@sales-crm/core/team/directory';
+import { randomUUID } from 'node:crypto';
+import { forbidden, invalid, notFound } from '@sales-crm/core/changes/refusal';
+import type { invitation, Invite } from '@sales-crm/core/team/credentials';
+import { eligibleManagers, type Viewer } from '@sales-crm/core/team/directory';
 import { DAY_MS } from '@sales-crm/core/time/calendar';
 import type { z } from 'zod';
 import type { Services } from '../services';
-import { digest } from './secrets';
+import { codeDigest, randomCode } from './secrets';
 
 const INVITE_DAYS = 7;
-// No 0, O, 1 or I, since codes are read aloud and typed.
-const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-const randomGroup = () => Array.from({ length: 4 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
-
-export const inviteCodeHash = (code: string) => digest(code.toUpperCase().replace(/[\s-]/g, ''));
-
-export async function createInvite(
-  { db, clock }: Services,
-  { user, users, team, org }: Viewer,
-  form: z.output<typeof invitation>,
-) {
+function requireInviter({ user }: Viewer) {
   if (user.role === 'rep') throw forbidden('Only a manager or an admin can invite.');
-  if (user.role === 'manager' && form.role !== 'rep') throw forbidden('A manager can invite only reps.');
-  const managerId = form.managerId ?? (user.role === 'manager' ? user.id : null);
-  const manager = managerId && team.has(managerId) ? users.get(managerId) : undefined;
-  if (managerId && (!manager?.active || manager.role === 'rep'))
-    throw invalid('Choose an active manager in your own team.');
-  const code = [randomGroup(), randomGroup(), randomGroup()].join('-');
+}
+
+/** Why this user may not offer this place, if she may not. Asked again when the invite is used. */
+export function objectionTo(viewer: Viewer, { role, managerId }: Pick<Invite, 'role' | 'managerId'>) {
+  const { user } = viewer;
+  if (!user.active || (user.role !== 'admin' && (user.role !== 'manager' || role !== 'rep' || !managerId)))
+    return forbidden('A manager can invite only reps.');
+  if (managerId && !eligibleManagers(viewer).some(({ id }) => id === managerId))
+    return invalid('Choose an active manager in your own team.');
+  return null;
+}
+
+export async function createInvite({ db, clock }: Services, viewer: Viewer, form: z.output<typeof invitation>) {
+  const { user, org } = viewer;
+  requireInviter(viewer);
+  const place = { role: form.role, managerId: form.managerId ?? (user.role === 'manager' ? user.id : null) };
+  const objection = objectionTo(viewer, place);
+  if (objection) throw objection;
+  const [id, code] = [randomUUID(), randomCode()];
   const expiresAt = new Date(clock().getTime() + INVITE_DAYS * DAY_MS).toISOString();
   await db
     .insertInto('invites')
-    .values({
-      id: randomUUID(),
-      orgId: org.id,
-      codeHash: inviteCodeHash(code),
-      role: form.role,
-      managerId,
-      createdBy: user.id,
-      expiresAt,
-    })
+    .values({ id, orgId: org.id, codeHash: codeDigest(code), ...place, createdBy: user.id, expiresAt })
     .execute();
-  return { code, expiresAt };
+  return { id, code, expiresAt };
+}
+
+/** The unused invites that the viewer or someone below her made. */
+export async function listInvites({ db, clock }: Services, viewer: Viewer): Promise<Invite[]> {
+  requireInviter(viewer);
+  const open = await db
+    .selectFrom('invites')
+    .select(['id', 'role', 'managerId', 'createdBy', 'expiresAt'])
+    .where('orgId', '=', viewer.org.id)
+    .where('expiresAt', '>', clock().toISOString())
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  return open.filter(({ createdBy }) => viewer.team.has(createdBy));
+}
+
+export async function revokeInvite(services: Services, viewer: Viewer, id: string) {
+  if (!(await listInvites(services, viewer)).some((invite) => invite.id === id)) throw notFound('invite');
+  await services.db.deleteFrom('invites').where('id', '=', id).execute();
 }

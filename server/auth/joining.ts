@@ -8,7 +8,8 @@ import type { z } from 'zod';
 import type { ServerDatabase, ServerTables } from '../database/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
-import { inviteCodeHash } from './invites';
+import { objectionTo } from './invites';
+import { codeDigest } from './secrets';
 
 async function saveCredentials(db: ServerDatabase, credentials: Omit<ServerTables['credentials'], 'pushToken'>) {
   const saved = await db
@@ -50,11 +51,7 @@ export async function acceptInvite(
 ) {
   const unusable = () =>
     new HttpError(422, 'bad_invite', 'This invite code is wrong, used or expired. Ask for a new one.');
-  const invite = await db
-    .selectFrom('invites')
-    .selectAll()
-    .where('codeHash', '=', inviteCodeHash(code))
-    .executeTakeFirst();
+  const invite = await db.selectFrom('invites').selectAll().where('codeHash', '=', codeDigest(code)).executeTakeFirst();
   if (!invite) throw unusable();
   const { orgId, role, managerId } = invite;
   const [userId, passwordHash] = [randomUUID(), await hash(password)];
@@ -66,7 +63,7 @@ export async function acceptInvite(
       .returning('id')
       .executeTakeFirst();
     const inviter = transaction.viewer(invite.createdBy);
-    if (!claimed || !inviter?.user.active) throw unusable();
+    if (!claimed || !inviter || objectionTo(inviter, invite)) throw unusable();
     await saveCredentials(transaction.db, { userId, orgId, email, passwordHash });
     await transaction.change(inviter, randomUUID(), transaction.now, (change) =>
       change.insert('users', userId, { name, email, role, managerId }),

@@ -7,7 +7,7 @@ import { digest, randomToken } from './secrets';
 
 const REFRESH_DAYS = 60;
 
-interface Identity {
+export interface Identity {
   orgId: string;
   userId: string;
 }
@@ -26,7 +26,7 @@ export async function startSession(
     .values({ hash: digest(refreshToken), userId, orgId, parentHash, expiresAt })
     .execute();
   return {
-    accessToken: app.jwt.sign({ sub: userId, org: orgId }, { expiresIn: '15m' }),
+    accessToken: app.jwt.sign({ sub: userId, org: orgId, gen: viewer.user.passwordGeneration }, { expiresIn: '15m' }),
     refreshToken,
     user: viewer.user,
   };
@@ -34,13 +34,16 @@ export async function startSession(
 
 /** A token stays good until its successor is used, so a lost reply signs no one out. */
 export async function refreshSession(app: App, services: Services, refreshToken: string) {
-  const { db, clock } = services;
+  const { db, clock, directories } = services;
   const token = await db
     .selectFrom('refreshTokens')
     .selectAll()
     .where('hash', '=', digest(refreshToken))
     .executeTakeFirst();
-  if (!token || token.expiresAt < clock().toISOString()) throw signedOut();
+  if (!token) throw signedOut();
+  // Asked first, so that however long a phone was away it still learns to wipe its records.
+  requireActive(await directories.find(db, token.orgId, token.userId));
+  if (token.expiresAt < clock().toISOString()) throw signedOut();
   const { hash, parentHash, userId } = token;
   if (parentHash) {
     await db
@@ -51,4 +54,17 @@ export async function refreshSession(app: App, services: Services, refreshToken:
       .execute();
   }
   return startSession(app, services, token, hash);
+}
+
+/** Revokes a token together with its predecessor and any successor that never reached the phone. */
+export async function endSession({ db }: Services, refreshToken: string) {
+  const hash = digest(refreshToken);
+  const token = await db.selectFrom('refreshTokens').selectAll().where('hash', '=', hash).executeTakeFirst();
+  if (!token) return;
+  const line = [hash, token.parentHash ?? hash];
+  await db
+    .deleteFrom('refreshTokens')
+    .where('userId', '=', token.userId)
+    .where((eb) => eb.or([eb('hash', 'in', line), eb('parentHash', 'in', line)]))
+    .execute();
 }

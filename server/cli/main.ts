@@ -45,6 +45,12 @@ program
     (await import('./backupCommands')).restoreCommand(readSettings(process.env), file, skipNumbers),
   );
 
+program
+  .command('reset-password')
+  .description('print a one-time code with which a user sets a new password')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./resetPassword')).resetPassword(readSettings(process.env), email));
+
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);

@@ -1,10 +1,12 @@
 import { buildApp } from '../app';
 import { openEngine } from '../database/open';
+import { refusePlainListener } from '../http/encryption';
 import { createServices } from '../services';
 import type { Settings } from '../settings';
 
 /** Starts the server, and stops it cleanly on SIGINT or SIGTERM. */
 export async function serve(settings: Settings, webRoot: string) {
+  refusePlainListener(settings);
   const engine = await openEngine(settings);
   const app = await buildApp(createServices(engine, settings), { webRoot, logger: { level: 'warn' } });
   app.addHook('onClose', () => engine.db.destroy());

@@ -43,6 +43,9 @@ export interface ServerTables extends Tables {
     createdBy: string;
     expiresAt: string;
   };
+  resetCodes: { userId: string; orgId: string; codeHash: string; expiresAt: string };
+  /** Recent tries at signing in, by a hash of who tried what. `resetAt` is in milliseconds. */
+  attempts: { key: string; userId: string | null; count: number; resetAt: number };
   secrets: { name: string; value: string };
 }
 

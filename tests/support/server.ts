@@ -19,13 +19,14 @@ export async function createPostgresDatabase(clusterUrl = process.env.TEST_DATAB
 }
 
 /** The real server on a loopback port, over an empty database of the engine under test. */
-export async function startServer({ webRoot = undefined, environment = {} } = {}) {
+export async function startServer({ webRoot = undefined, environment = {}, prepare = (_app) => {} } = {}) {
   const engine = await migrated(
     process.env.TEST_DATABASE_URL ? postgresEngine(await createPostgresDatabase()) : sqliteEngine(':memory:'),
   );
   let clockShift = 0;
   const services = createServices(engine, readSettings(environment), () => new Date(Date.now() + clockShift));
   const app = await buildApp(services, { webRoot, logger: { level: 'error' } });
+  prepare(app);
   const address = await app.listen({ port: 0, host: '127.0.0.1' });
   return {
     app,

@@ -35,6 +35,15 @@ export async function createAuth(db: Migrating) {
     },
     indexes: [['codeHash'], ['orgId']],
   });
+  await createTable(db, 'resetCodes', {
+    columns: { userId: 'text not null', orgId: 'text not null', codeHash: 'text not null', expiresAt: 'text not null' },
+    primaryKey: ['userId'],
+  });
+  await createTable(db, 'attempts', {
+    columns: { key: 'text not null', userId: 'text', count: 'integer not null', resetAt: 'bigint not null' },
+    primaryKey: ['key'],
+    indexes: [['resetAt']],
+  });
   await createTable(db, 'secrets', {
     columns: { name: 'text not null', value: 'text not null' },
     primaryKey: ['name'],

@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { item } from '../../demo/client';
+import { daysAgo } from '../../demo/firm';
+import { sharedServer } from '../support/sharedServer';
+
+const server = await sharedServer();
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+test('check 10: a rep is sent none of another rep’s customers', async () => {
+  const { rep, colleague, manager } = await server.firm();
+  const [own] = [await rep.save('accounts', { name: 'Acme' }), await colleague.save('accounts', { name: 'Quay' })];
+  expect(idsOf(await rep.all('accounts'))).toEqual([own.id]);
+  expect(await manager.all('accounts')).toHaveLength(2);
+});
+
+test('a new manager reloads exactly the phones whose view changes, at any depth', async () => {
+  const firm = await server.firm();
+  const { admin, manager, otherManager, rep } = firm;
+  const lead = await rep.save('leads', { company: 'Acme' });
+  const cursors = await Promise.all(
+    Object.entries(firm).map(async ([name, user]) => [name, (await user.sync()).since]),
+  );
+  await admin.save('users', { managerId: otherManager.id }, manager.id);
+  const reloaded = [];
+  for (const [name, since] of cursors) if ((await firm[name].sync(since)).reset) reloaded.push(name);
+  expect(reloaded).toEqual(['otherManager']);
+  expect(idsOf(await otherManager.all('leads'))).toEqual([lead.id]);
+});
+
+test('a demotion counts at once, whatever her token says, and her reports move up', async () => {
+  const { admin, manager, otherManager, rep } = await server.firm();
+  await admin.save('users', { managerId: otherManager.id }, manager.id);
+  await rep.save('leads', { company: 'Acme' });
+  const { since } = await manager.sync();
+  await admin.save('users', { role: 'rep' }, manager.id);
+  const page = await manager.sync(since);
+  expect([page.reset, page.rows.leads]).toEqual([true, undefined]);
+  expect(page.rows.users.find(({ id }) => id === rep.id).managerId).toBe(otherManager.id);
+  expect((await manager.request('POST', '/invites', { role: 'rep' })).status).toBe(403);
+});
+
+test('the reporting line has no cycles, and no rep in it', async () => {
+  const { admin, manager, otherManager, rep } = await server.firm();
+  await admin.save('users', { managerId: manager.id }, otherManager.id);
+  for (const { id } of [manager, otherManager, rep])
+    await expect(admin.save('users', { managerId: id }, manager.id)).rejects.toThrow('Choose an active manager');
+});
+
+test('the last admin stays, even when two admins remove each other at once', async () => {
+  const { admin, manager } = await server.firm();
+  for (const payload of [{ role: 'manager' }, { active: false }])
+    await expect(admin.save('users', payload, admin.id)).rejects.toThrow('The organisation needs an admin.');
+  await admin.save('users', { role: 'admin' }, manager.id);
+  await Promise.allSettled([
+    admin.save('users', { role: 'rep' }, manager.id),
+    manager.save('users', { role: 'rep' }, admin.id),
+  ]);
+  expect((await admin.all('users')).filter(({ role }) => role === 'admin')).toHaveLength(1);
+});
+
+test('deactivating transfers open work in one step, with one notification; closed work keeps its credit', async () => {
+  const { admin, rep, outsider } = await server.firm();
+  const won = (await rep.all('stages')).find(({ kind }) => kind === 'won');
+  const { id: accountId } = await rep.save('accounts', { name: 'Acme' });
+  await rep.saveAll([
+    item('leads', { company: 'Open' }),
+    item('leads', { company: 'Closed', status: 'disqualified' }),
+    item('deals', { accountId, title: 'Open' }),
+    item('deals', { accountId, title: 'Closed', stageId: won.id }),
+    item('activities', { type: 'task', title: 'Open', dueAt: daysAgo(-1) }),
+    item('activities', { type: 'call', title: 'Closed' }),
+    item('quotes', { accountId, kind: 'quotation', lines: [] }),
+    item('cases', { accountId, subject: 'Open' }),
+  ]);
+  await admin.save('users', { active: false, transferToId: outsider.id }, rep.id);
+  for (const table of ['leads', 'accounts', 'deals', 'quotes', 'cases', 'activities'])
+    for (const row of await admin.all(table))
+      expect(row.ownerId ?? row.userId, table).toBe((row.company ?? row.title) === 'Closed' ? rep.id : outsider.id);
+  expect((await outsider.call('GET', '/notifications')).notifications).toMatchObject([
+    { title: 'You took over from Rep North', body: '1 lead, 1 customer, 1 deal, 1 quote, 1 case, 1 task' },
+  ]);
+  expect(await rep.request('GET', '/sync')).toMatchObject({ status: 401, body: { code: 'deactivated' } });
+  await expect(admin.save('accounts', { ownerId: rep.id }, accountId)).rejects.toThrow('is deactivated');
+});
+
+test('a refused transfer deactivates no one, and a manager transfers only within her team', async () => {
+  const { admin, manager, rep, colleague, outsider } = await server.firm();
+  const lead = await rep.save('leads', { company: 'Acme' });
+  await expect(admin.save('users', { active: false, transferToId: rep.id }, rep.id)).rejects.toThrow('someone else');
+  await expect(manager.save('users', { transferToId: outsider.id }, rep.id)).rejects.toThrow('your own team');
+  await expect(rep.save('users', { transferToId: colleague.id }, rep.id)).rejects.toThrow('Only a manager');
+  expect(await rep.all('leads')).toMatchObject([{ ownerId: rep.id }]);
+  await manager.save('users', { transferToId: colleague.id }, rep.id);
+  expect(idsOf(await colleague.all('leads'))).toEqual([lead.id]);
+});
