@@ -55,7 +55,10 @@ export async function dashboard(reading: Reading, lens: Lens) {
     pipeline: pipelineOf(reading, open),
     won: { current: await wonIn(reading, lens), previous: await wonIn(reading, previous(lens)) },
     activities: await activityPerPerson(reading, lens),
-    openCases: casePriorities.map((priority) => ({ priority, count: cases.find((group) => group.priority === priority)?.count ?? 0 })),
+    openCases: casePriorities.map((priority) => ({
+      priority,
+      count: cases.find((group) => group.priority === priority)?.count ?? 0,
+    })),
     conversion: { current: await conversionIn(reading, lens), previous: await conversionIn(reading, previous(lens)) },
   };
 }

@@ -63,7 +63,20 @@ export async function forecast(reading: Reading, lens: Lens) {
   for (let offset = first; offset < first + MONTHS_SHOWN; offset++) {
     const monthly: Lens = { scope: lens.scope, period: 'month', offset };
     const name = rangeOf(reading, monthly).startDate.slice(0, 7);
-    months.push(await outlook(reading, monthly, groups.filter(({ month }) => (month < thisMonth ? thisMonth : month) === name)));
+    months.push(
+      await outlook(
+        reading,
+        monthly,
+        groups.filter(({ month }) => (month < thisMonth ? thisMonth : month) === name),
+      ),
+    );
   }
-  return { total: await outlook(reading, lens, groups.filter(({ isDue }) => isDue)), months };
+  return {
+    total: await outlook(
+      reading,
+      lens,
+      groups.filter(({ isDue }) => isDue),
+    ),
+    months,
+  };
 }

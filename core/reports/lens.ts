@@ -34,7 +34,8 @@ export function mayUseScope({ user, team }: Viewer, scope: string) {
  * viewer's organisation, so queries filter by them alone and never touch anyone else's rows.
  */
 export function peopleIn(viewer: Viewer, scope: string): string[] {
-  if (!mayUseScope(viewer, scope)) throw forbidden('Only a manager or an admin can see a team’s figures, and only her own team’s.');
+  if (!mayUseScope(viewer, scope))
+    throw forbidden('Only a manager or an admin can see a team’s figures, and only her own team’s.');
   if (scope === 'team') return [...viewer.team];
   const personId = personOf(scope) ?? viewer.user.id;
   return scope.startsWith('team') ? reportingTree(viewer, personId) : [personId];

@@ -8,8 +8,13 @@ import { lostDeals, stageExits, wonDeals } from './sets';
 
 /** How the deals that closed in the period ended. */
 export async function outcomes(reading: Reading, lens: Lens) {
-  const wins = await wonDeals(reading, lens).select([rowCount, dealUnits, minutesBetween('createdAt', 'closedAt')]).executeTakeFirstOrThrow();
-  const losses = await lostDeals(reading, lens).select(['lostReason', rowCount, dealUnits]).groupBy('lostReason').execute();
+  const wins = await wonDeals(reading, lens)
+    .select([rowCount, dealUnits, minutesBetween('createdAt', 'closedAt')])
+    .executeTakeFirstOrThrow();
+  const losses = await lostDeals(reading, lens)
+    .select(['lostReason', rowCount, dealUnits])
+    .groupBy('lostReason')
+    .execute();
   const [won, lost] = [totalOf(reading, [wins]), totalOf(reading, losses)];
   return {
     won,
@@ -57,6 +62,12 @@ export async function funnel(reading: Reading, lens: Lens) {
         if (to?.kind === 'lost') tally.lost += group.count;
         else if (to && (to.kind === 'won' || to.order > order)) tally.advanced += group.count;
       }
-      return { stageId: id, name, ...tally, conversion: ratio(tally.advanced, tally.left), days: averageDays(minutes, tally.left) };
+      return {
+        stageId: id,
+        name,
+        ...tally,
+        conversion: ratio(tally.advanced, tally.left),
+        days: averageDays(minutes, tally.left),
+      };
     });
 }

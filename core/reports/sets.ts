@@ -7,7 +7,10 @@ import { peopleIn, rangeOf, type Lens } from './lens';
 /** The sets of records that reports count. A figure and the list behind it start from the same one, so they agree. */
 
 const dealsOf = (reading: Reading, { scope }: Lens) =>
-  reading.db.selectFrom('deals').where('deals.ownerId', 'in', peopleIn(reading, scope)).where('deals.deletedAt', 'is', null);
+  reading.db
+    .selectFrom('deals')
+    .where('deals.ownerId', 'in', peopleIn(reading, scope))
+    .where('deals.deletedAt', 'is', null);
 
 export const stageIdsOf = ({ stages }: Reading, kind: StageKind) =>
   stages.filter((stage) => stage.kind === kind).map(({ id }) => id);
@@ -29,8 +32,15 @@ export function closedDeals(reading: Reading, lens: Lens) {
 
 // A lost deal always has a reason and a won deal never has one. Asking by stage could lead to the stage's index,
 // which spans the whole organisation.
-export const wonDeals = (reading: Reading, lens: Lens) => closedDeals(reading, lens).where('deals.lostReason', 'is', null);
-export const lostDeals = (reading: Reading, lens: Lens) => closedDeals(reading, lens).where('deals.lostReason', 'is not', null);
+export const wonDeals = (reading: Reading, lens: Lens) =>
+  closedDeals(reading, lens).where('deals.lostReason', 'is', null);
+export const lostDeals = (reading: Reading, lens: Lens) =>
+  closedDeals(reading, lens).where('deals.lostReason', 'is not', null);
+
+export const wonOrClosing = (reading: Reading, lens: Lens) =>
+  reading.db
+    .selectFrom('deals')
+    .where('deals.id', 'in', wonDeals(reading, lens).select('id').unionAll(dealsClosing(reading, lens).select('id')));
 
 /** Moves out of a stage within the period. */
 export function stageExits(reading: Reading, lens: Lens) {
@@ -50,7 +60,10 @@ export const doneActivities = (reading: Reading, lens: Lens) => activitiesOf(rea
 
 export function contactsMade(reading: Reading, lens: Lens) {
   const { start, end } = rangeOf(reading, lens);
-  return doneActivities(reading, lens).where('doneAt', '>=', start).where('doneAt', '<', end).where('type', 'in', contactTypes);
+  return doneActivities(reading, lens)
+    .where('doneAt', '>=', start)
+    .where('doneAt', '<', end)
+    .where('type', 'in', contactTypes);
 }
 
 export const overdueTasks = (reading: Reading, lens: Lens) =>

@@ -6,7 +6,19 @@ import { dealUnits, rowCount, totalOf } from './arithmetic';
 import { peopleIn, rangeOf, type Lens } from './lens';
 import { openDeals, stageIdsOf } from './sets';
 
-export const steps = ['opening', 'new', 'reopened', 'movedIn', 'raised', 'lowered', 'won', 'lost', 'movedOut', 'deleted', 'today'] as const;
+export const steps = [
+  'opening',
+  'new',
+  'reopened',
+  'movedIn',
+  'raised',
+  'lowered',
+  'won',
+  'lost',
+  'movedOut',
+  'deleted',
+  'today',
+] as const;
 export type Step = (typeof steps)[number];
 
 /** Something about a field's first edit since `start`; null if it has had none. */
@@ -52,9 +64,17 @@ function flows(reading: Reading, lens: Lens) {
       (db) =>
         db
           .selectFrom('deals')
-          .select(['id', 'amount', sql<number>`coalesce(${earlierAmount}, amount)`.as('earlier'), cameIn.as('cameIn'), wentOut.as('wentOut')])
+          .select([
+            'id',
+            'amount',
+            sql<number>`coalesce(${earlierAmount}, amount)`.as('earlier'),
+            cameIn.as('cameIn'),
+            wentOut.as('wentOut'),
+          ])
           .where('orgId', '=', reading.org.id)
-          .where(sql<SqlBool>`coalesce("closedAt", ${start}) >= ${start} and coalesce("deletedAt", ${start}) >= ${start}`),
+          .where(
+            sql<SqlBool>`coalesce("closedAt", ${start}) >= ${start} and coalesce("deletedAt", ${start}) >= ${start}`,
+          ),
     )
     .selectFrom('flows')
     .where((eb) => eb.or([eb('cameIn', 'in', ['opening', 'new']), eb('wentOut', 'in', ['today', 'won', 'lost'])]));
@@ -76,30 +96,46 @@ export function dealsInStep(reading: Reading, lens: Lens, step: Step) {
     .select(['id', sql.ref<number>(step === 'opening' ? 'earlier' : 'amount').as('units')]);
 }
 
-export const earlierCloseDate = (reading: Reading, lens: Lens) => firstEdit('expectedClose', rangeOf(reading, lens).start, earlierValue);
+export const earlierCloseDate = (reading: Reading, lens: Lens) =>
+  firstEdit('expectedClose', rangeOf(reading, lens).start, earlierValue);
 
 /** Open deals whose date is later than it was when the period began. */
 export const slippedDeals = (reading: Reading, lens: Lens) =>
-  openDeals(reading, lens).where('deals.closeDatePushes', '>', 0).where(earlierCloseDate(reading, lens), '<', sql.ref<string>('deals.expectedClose'));
+  openDeals(reading, lens)
+    .where('deals.closeDatePushes', '>', 0)
+    .where(earlierCloseDate(reading, lens), '<', sql.ref<string>('deals.expectedClose'));
 
 /** From the pipeline when the period began to today's. `from` and `to` are the levels that each step spans. */
 export async function waterfall(reading: Reading, lens: Lens) {
   const groups = await flows(reading, lens)
-    .select(['cameIn', 'wentOut', rowCount, sumMinorUnits('amount').as('units'), sumMinorUnits('earlier').as('earlierUnits')])
-    .select([sql<number>`case when amount > earlier then 1 when amount < earlier then -1 else 0 end`.as('trend'), sumMinorUnits(sql`abs(amount - earlier)`).as('changeUnits')])
+    .select([
+      'cameIn',
+      'wentOut',
+      rowCount,
+      sumMinorUnits('amount').as('units'),
+      sumMinorUnits('earlier').as('earlierUnits'),
+    ])
+    .select([
+      sql<number>`case when amount > earlier then 1 when amount < earlier then -1 else 0 end`.as('trend'),
+      sumMinorUnits(sql`abs(amount - earlier)`).as('changeUnits'),
+    ])
     .groupBy(['cameIn', 'wentOut', 'trend'])
     .execute();
   const opening = groups.filter(({ cameIn }) => cameIn === 'opening');
   function groupsIn(step: Step) {
     if (step === 'opening') return opening.map(({ count, earlierUnits }) => ({ count, units: earlierUnits }));
-    if (step !== 'raised' && step !== 'lowered') return groups.filter(({ cameIn, wentOut }) => cameIn === step || wentOut === step);
-    return opening.filter(({ trend }) => trend === (step === 'raised' ? 1 : -1)).map(({ count, changeUnits }) => ({ count, units: changeUnits }));
+    if (step !== 'raised' && step !== 'lowered')
+      return groups.filter(({ cameIn, wentOut }) => cameIn === step || wentOut === step);
+    return opening
+      .filter(({ trend }) => trend === (step === 'raised' ? 1 : -1))
+      .map(({ count, changeUnits }) => ({ count, units: changeUnits }));
   }
   let level = '0';
   return {
     steps: steps.map((step) => {
       const { count, amount } = totalOf(reading, groupsIn(step));
-      const effect: 'level' | 'gain' | 'loss' = step === 'opening' || step === 'today' ? 'level' : isInflow(step) || step === 'raised' ? 'gain' : 'loss';
+      const effect: 'level' | 'gain' | 'loss' =
+        step === 'opening' || step === 'today' ? 'level' : isInflow(step) || step === 'raised' ? 'gain' : 'loss';
       const from = effect === 'level' ? '0' : level;
       level = roundMoney(new Big(from)[effect === 'loss' ? 'minus' : 'plus'](amount), reading.org.currency);
       return { step, effect, count, amount, from, to: level };

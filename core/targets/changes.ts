@@ -13,7 +13,8 @@ export const targetRules = defineRules('targets', {
   input: targetInput,
   create(change, id, input) {
     if (!maySetTarget(change.viewer, input.userId)) throw notHers();
-    if (id !== targetId(input.userId, input.month)) throw invalid('A target’s id must follow from its person and month.');
+    if (id !== targetId(input.userId, input.month))
+      throw invalid('A target’s id must follow from its person and month.');
     return change.insert('targets', id, input);
   },
   update(change, target, { userId = target.userId, month = target.month, amount }) {

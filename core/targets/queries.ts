@@ -12,7 +12,8 @@ function daysByMonth(startDate: string, endDate: string) {
   return days;
 }
 
-const lengthOf = (month: string) => new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).getUTCDate();
+const lengthOf = (month: string) =>
+  new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).getUTCDate();
 
 /** Each person's target for a range of dates. Part of a month takes its share by days. */
 export async function targetsBetween(

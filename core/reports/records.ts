@@ -1,0 +1,218 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { ActivityType, RelatedType } from '../activities/schema';
+import type { casePriorities } from '../cases/schema';
+import { sumMinorUnits, type Page, type Reading } from '../database/reading';
+import { isAtRisk } from '../deals/risk';
+import type { LeadStatus } from '../leads/schema';
+import { fromMinorUnits } from '../money/amounts';
+import { rowCount, totalOf, weightOf } from './arithmetic';
+import { lensInput } from './lens';
+import * as sets from './sets';
+import { dealsInStep, earlierCloseDate, slippedDeals, steps } from './waterfall';
+
+const dealFigures = [
+  'open',
+  'closing',
+  'outlook',
+  'atRisk',
+  'won',
+  'lost',
+  'closed',
+  'slipped',
+  'exits',
+  'step',
+] as const;
+const activityFigures = ['contacts', 'recent', 'overdueTasks'] as const;
+const leadFigures = ['leadsCreated', 'leadsConverted', 'untouchedLeads'] as const;
+
+/** Names the records behind one figure. `part` narrows it to a stage, a lost reason, a priority or a waterfall step. */
+export const sliceInput = lensInput.extend({
+  figure: z.enum([...dealFigures, ...activityFigures, ...leadFigures, 'openCases']),
+  offset: z.coerce.number().int().min(-120).max(120).optional(),
+  part: z.string().optional(),
+});
+
+export type Slice = z.output<typeof sliceInput>;
+
+const isAmong = <Name extends string>(names: readonly Name[], name: string | undefined): name is Name =>
+  names.includes(name as Name);
+
+export function tableOf({ figure }: Slice) {
+  if (isAmong(dealFigures, figure)) return 'deals';
+  if (isAmong(activityFigures, figure)) return 'activities';
+  return isAmong(leadFigures, figure) ? 'leads' : 'cases';
+}
+
+function wholeDeals(reading: Reading, slice: Slice) {
+  const { figure, part } = slice;
+  const narrowed = (deals: ReturnType<typeof sets.openDeals>, column: 'stageId' | 'lostReason') =>
+    part === undefined ? deals : deals.where(column, '=', part);
+  if (figure === 'closing') return sets.dealsClosing(reading, slice);
+  if (figure === 'outlook') return sets.wonOrClosing(reading, slice);
+  if (figure === 'atRisk') return sets.openDeals(reading, slice).where(isAtRisk(reading));
+  if (figure === 'won') return sets.wonDeals(reading, slice);
+  if (figure === 'lost') return narrowed(sets.lostDeals(reading, slice), 'lostReason');
+  if (figure === 'closed') return sets.closedDeals(reading, slice);
+  if (figure === 'slipped') return slippedDeals(reading, slice);
+  return narrowed(sets.openDeals(reading, slice), 'stageId');
+}
+
+/** One entry for each thing counted, with the amount that it adds. A deal that left a stage twice has two. */
+function dealEntries(reading: Reading, slice: Slice) {
+  const { figure, part = '' } = slice;
+  if (figure === 'step')
+    return dealsInStep(reading, slice, isAmong(steps, part) ? part : 'today')
+      .select('id as dealId')
+      .as('entry');
+  const columns = ['deals.id as dealId', 'deals.amount as units'] as const;
+  return figure === 'exits'
+    ? sets
+        .stageExits(reading, slice)
+        .where('fromStageId', '=', part)
+        .select([...columns, 'stageChanges.id'])
+        .as('entry')
+    : wholeDeals(reading, slice)
+        .select([...columns, 'deals.id'])
+        .as('entry');
+}
+
+function activitiesIn(reading: Reading, slice: Slice) {
+  if (slice.figure === 'contacts') return sets.contactsMade(reading, slice);
+  return slice.figure === 'recent' ? sets.doneActivities(reading, slice) : sets.overdueTasks(reading, slice);
+}
+
+function leadsIn(reading: Reading, slice: Slice) {
+  if (slice.figure === 'untouchedLeads') return sets.untouchedLeads(reading, slice);
+  const created = sets.leadsCreated(reading, slice);
+  return slice.figure === 'leadsConverted' ? created.where('status', '=', 'converted') : created;
+}
+
+type Priority = (typeof casePriorities)[number];
+
+const casesIn = (reading: Reading, slice: Slice) =>
+  sets
+    .openCases(reading, slice)
+    .$if(slice.part !== undefined, (cases) => cases.where('priority', '=', slice.part as Priority));
+
+/** One row of the list behind a figure. */
+export type Listed = { id: string; recordId: string; title: string; ownerId: string; date: string | null } & (
+  | {
+      table: 'deals';
+      customer: string | null;
+      stageId: string;
+      amount: string;
+      lostReason: string | null;
+      slippedFrom: string | null;
+    }
+  | {
+      table: 'activities';
+      type: ActivityType;
+      done: number;
+      relatedType: RelatedType | null;
+      relatedId: string | null;
+      customer: string | null;
+    }
+  | { table: 'leads'; status: LeadStatus }
+  | { table: 'cases'; customer: string | null; priority: Priority }
+);
+
+const customerOf = (table: string) =>
+  sql<string | null>`(select name from accounts where id = ${sql.ref(`${table}.accountId`)})`.as('customer');
+
+async function listDeals(reading: Reading, slice: Slice, { limit, offset }: Page): Promise<Listed[]> {
+  // The page is cut first, so that only its own deals are looked up.
+  const page = reading.db
+    .selectFrom(dealEntries(reading, slice))
+    .selectAll()
+    .orderBy('units', 'desc')
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset);
+  const rows = await reading.db
+    .selectFrom(page.as('page'))
+    .innerJoin('deals', 'deals.id', 'page.dealId')
+    .select([
+      'page.id',
+      'page.units',
+      'deals.id as recordId',
+      'title',
+      'ownerId',
+      'stageId',
+      'lostReason',
+      customerOf('deals'),
+    ])
+    .select((eb) => [
+      eb.fn.coalesce('closedAt', 'expectedClose').as('date'),
+      (slice.figure === 'slipped' ? earlierCloseDate(reading, slice) : sql<null>`null`).as('slippedFrom'),
+    ])
+    .orderBy('page.units', 'desc')
+    .orderBy('page.id')
+    .execute();
+  return rows.map(({ units, ...row }) => ({
+    ...row,
+    table: 'deals',
+    amount: fromMinorUnits(units, reading.org.currency),
+  }));
+}
+
+/** The records behind a figure: deals by value, work that waits from the oldest, anything else from the newest. */
+export async function listSlice(reading: Reading, slice: Slice, page: Page): Promise<Listed[]> {
+  const table = tableOf(slice);
+  if (table === 'deals') return listDeals(reading, slice, page);
+  const ids = ['id', 'id as recordId'] as const;
+  const order =
+    slice.figure === 'overdueTasks' || slice.figure === 'untouchedLeads' || table === 'cases' ? 'asc' : 'desc';
+  const date = slice.figure === 'overdueTasks' ? 'dueAt' : 'doneAt';
+  const paged = sql`order by "date" ${sql.raw(order)}, id limit ${page.limit} offset ${page.offset}`;
+  const query = {
+    activities: () =>
+      activitiesIn(reading, slice)
+        .select([
+          ...ids,
+          'title',
+          'userId as ownerId',
+          `${date} as date`,
+          'type',
+          'done',
+          'relatedType',
+          'relatedId',
+          customerOf('activities'),
+        ])
+        .modifyEnd(paged),
+    leads: () =>
+      leadsIn(reading, slice)
+        .select([...ids, 'company as title', 'ownerId', 'createdAt as date', 'status'])
+        .modifyEnd(paged),
+    cases: () =>
+      casesIn(reading, slice)
+        .select([...ids, 'subject as title', 'ownerId', 'createdAt as date', 'priority', customerOf('cases')])
+        .modifyEnd(paged),
+  }[table]();
+  return (await query.execute()).map((row) => ({ ...row, table }) as Listed);
+}
+
+/** What a whole list adds up to. Only deals have an amount, and only open ones a weighted value. */
+export async function sliceTotal(
+  reading: Reading,
+  slice: Slice,
+): Promise<{ count: number; amount?: string; weighted?: string }> {
+  const table = tableOf(slice);
+  if (table === 'activities') return activitiesIn(reading, slice).select(rowCount).executeTakeFirstOrThrow();
+  if (table === 'leads') return leadsIn(reading, slice).select(rowCount).executeTakeFirstOrThrow();
+  if (table === 'cases') return casesIn(reading, slice).select(rowCount).executeTakeFirstOrThrow();
+  if (slice.figure === 'open' || slice.figure === 'closing') {
+    const groups = await wholeDeals(reading, slice)
+      .select(['stageId', rowCount, sumMinorUnits('amount').as('units')])
+      .groupBy('stageId')
+      .execute();
+    return { ...totalOf(reading, groups), weighted: weightOf(reading, groups) };
+  }
+  return totalOf(
+    reading,
+    await reading.db
+      .selectFrom(dealEntries(reading, slice))
+      .select([rowCount, sumMinorUnits('units').as('units')])
+      .execute(),
+  );
+}

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import type { Reading } from '../database/reading';
+import { isAtRisk } from '../deals/risk';
+import { roundMoney, sumAmounts } from '../money/amounts';
+import { targetsBetween } from '../targets/queries';
+import { dealUnits, rowCount, totalOf, weightOf } from './arithmetic';
+import { contactsByUser, pipelineOf } from './dashboard';
+import { peopleIn, rangeOf, type Lens } from './lens';
+import { openCases, openDeals, overdueTasks, untouchedLeads, wonDeals } from './sets';
+
+/** The pipeline by stage, and each person's standing. Someone who neither sells nor has a target is left out. */
+export async function teamReview(reading: Reading, lens: Lens) {
+  const { currency } = reading.org;
+  const userIds = peopleIn(reading, lens.scope);
+  const open = await openDeals(reading, lens)
+    .select([
+      'ownerId',
+      'stageId',
+      sql<number>`case when ${isAtRisk(reading)} then 1 else 0 end`.as('isRisky'),
+      rowCount,
+      dealUnits,
+    ])
+    .groupBy(['ownerId', 'stageId', 'isRisky'])
+    .execute();
+  const won = await wonDeals(reading, lens).select(['ownerId', rowCount, dealUnits]).groupBy('ownerId').execute();
+  const contacts = await contactsByUser(reading, lens);
+  const targets = await targetsBetween(reading, { userIds, ...rangeOf(reading, lens) });
+  const people = [...reading.users.values()]
+    .filter(({ id }) => userIds.includes(id))
+    .flatMap(({ id, name, active, role }) => {
+      const hers = open.filter(({ ownerId }) => ownerId === id);
+      const wins = won.filter(({ ownerId }) => ownerId === id);
+      const hasFigures = hers.length + wins.length > 0 || contacts.has(id) || Number(targets[id]) > 0;
+      if (!hasFigures && !(active && role === 'rep') && userIds.length > 1) return [];
+      return {
+        id,
+        name,
+        active,
+        won: totalOf(reading, wins).amount,
+        target: targets[id] ?? roundMoney(0, currency),
+        open: totalOf(reading, hers).amount,
+        weighted: weightOf(reading, hers),
+        atRisk: totalOf(
+          reading,
+          hers.filter(({ isRisky }) => isRisky),
+        ).count,
+        activities: contacts.get(id) ?? 0,
+      };
+    });
+  return {
+    pipeline: pipelineOf(reading, open),
+    won: totalOf(reading, won).amount,
+    target: sumAmounts(Object.values(targets), currency),
+    atRisk: totalOf(
+      reading,
+      open.filter(({ isRisky }) => isRisky),
+    ),
+    people,
+  };
+}
+
+export type Standing = Awaited<ReturnType<typeof teamReview>>['people'][number];
+
+export async function needsAttention(reading: Reading, lens: Lens) {
+  const leads = await untouchedLeads(reading, lens).select(rowCount).executeTakeFirstOrThrow();
+  const tasks = await overdueTasks(reading, lens).select(rowCount).executeTakeFirstOrThrow();
+  const cases = await openCases(reading, lens)
+    .where('priority', '=', 'urgent')
+    .select(rowCount)
+    .executeTakeFirstOrThrow();
+  return { untouchedLeads: leads.count, overdueTasks: tasks.count, urgentCases: cases.count };
+}

@@ -1,0 +1,44 @@
+import { BarChart } from 'react-native-gifted-charts';
+import { colors, type ColorName } from '../../theme/theme';
+
+const WIDEST_COLUMN = 44;
+
+export interface Segment {
+  size: number;
+  color: ColorName;
+}
+
+interface Props {
+  /** Each column's segments from the bottom up, in points. */
+  stacks: Segment[][];
+  slotWidth: number;
+  height: number;
+}
+
+/** The only file that imports the chart library, which is loaded when a chart is first shown. */
+export default function ColumnPlot({ stacks, slotWidth, height }: Props) {
+  const barWidth = Math.min(slotWidth * 0.62, WIDEST_COLUMN);
+  const spacing = slotWidth - barWidth;
+  return (
+    <BarChart
+      stackData={stacks.map((segments) => ({
+        stacks: segments.map(({ size, color }) => ({ value: size, color: colors[color] })),
+      }))}
+      maxValue={height}
+      height={height}
+      width={slotWidth * stacks.length}
+      barWidth={barWidth}
+      spacing={spacing}
+      initialSpacing={spacing / 2}
+      endSpacing={0}
+      yAxisLabelWidth={0}
+      yAxisExtraHeight={0}
+      xAxisLabelsHeight={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      hideAxesAndRules
+      disablePress
+      disableScroll
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../common/Icon';
+import { Tap } from '../common/Tap';
+import { Text } from '../common/Text';
+import type { Segment } from './ColumnPlot';
+
+const ColumnPlot = lazy(() => import('./ColumnPlot'));
+
+const HEIGHT = 128;
+/** A value above zero is never drawn thinner than this, however small beside the others. */
+const THINNEST = 2;
+
+interface Column {
+  key: string;
+  /** The column's whole meaning in words. */
+  spoken: string;
+  segments: Segment[];
+  /** A level to reach, drawn as a line across the column. */
+  mark?: number;
+  label?: string;
+  text?: string;
+  /** Stands in for the label where columns are narrow. */
+  icon?: IconName;
+  onPress(): unknown;
+}
+
+const sizeOf = ({ segments, mark = 0 }: Column) =>
+  Math.max(
+    mark,
+    segments.reduce((sum, { size }) => sum + size, 0),
+  );
+
+/** Stacked columns. Each is one labelled button laid over the drawing, so it can be read out and tapped however short it is. */
+export function Columns({ columns }: { columns: Column[] }) {
+  const [width, setWidth] = useState(0);
+  const scale = (HEIGHT - THINNEST * 2) / (Math.max(...columns.map(sizeOf)) || 1);
+  const stacks = columns.map(({ segments }) =>
+    segments.map(({ size, color }) => ({ color, size: size > 0 ? Math.max(size * scale, THINNEST) : 0 })),
+  );
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        aria-hidden
+        className="pointer-events-none absolute left-0 right-0 top-0 overflow-hidden border-b border-line"
+        style={{ height: HEIGHT + 1 }}
+      >
+        <Suspense>
+          {width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={HEIGHT} />}
+        </Suspense>
+      </View>
+      <View className="flex-row">
+        {columns.map(({ key, spoken, mark, label, text, icon, onPress }) => (
+          <Tap key={key} aria-label={spoken} onPress={onPress} className="flex-1 items-center">
+            <View className="mb-1.5 w-full items-center" style={{ height: HEIGHT }}>
+              {mark ? (
+                <View
+                  className="absolute h-0.5 w-[84%] max-w-16 rounded-full bg-ink"
+                  style={{ bottom: mark * scale }}
+                />
+              ) : null}
+            </View>
+            {icon && <Icon name={icon} size={14} color="quiet" />}
+            {text ? (
+              <Text size="small" strong className="text-center">
+                {text}
+              </Text>
+            ) : null}
+            {label ? (
+              <Text size="caption" tone="quiet" className="text-center">
+                {label}
+              </Text>
+            ) : null}
+          </Tap>
+        ))}
+      </View>
+    </View>
+  );
+}
