@@ -10,6 +10,7 @@ import { stageRules } from '../deals/stageRules';
 import { leadRules } from '../leads/changes';
 import { productRules } from '../products/changes';
 import { quoteRules } from '../quotes/changes';
+import { targetRules } from '../targets/changes';
 import { organisationRules } from '../team/organisationChanges';
 import { userRules } from '../team/userChanges';
 import type { AnyRules } from './rules';
@@ -19,6 +20,7 @@ const rulesByTable = {
   organisations: organisationRules,
   users: userRules,
   products: productRules,
+  targets: targetRules,
   quotes: quoteRules,
   leads: leadRules,
   templates: templateRules,

@@ -1,17 +1,15 @@
 import { casePriorities } from '../cases/schema';
 import type { Reading } from '../database/reading';
-import { liveStages } from '../deals/stageMoves';
+import { stagesOfKind } from '../deals/stageMoves';
 import { dealUnits, ratio, rowCount, totalOf, weightOf, type Group } from './arithmetic';
 import { peopleIn, previous, rangeOf, type Lens } from './lens';
 import { contactsMade, leadsCreated, openCases, openDeals, wonDeals } from './sets';
 
 export function pipelineOf(reading: Reading, groups: (Group & { stageId: string })[]) {
-  const stages = liveStages(reading)
-    .filter(({ kind }) => kind === 'open')
-    .map(({ id, name }) => {
-      const held = groups.filter(({ stageId }) => stageId === id);
-      return { stageId: id, name, ...totalOf(reading, held), weighted: weightOf(reading, held) };
-    });
+  const stages = stagesOfKind(reading, 'open').map(({ id, name }) => {
+    const held = groups.filter(({ stageId }) => stageId === id);
+    return { stageId: id, name, ...totalOf(reading, held), weighted: weightOf(reading, held) };
+  });
   return { stages, ...totalOf(reading, groups), weighted: weightOf(reading, groups) };
 }
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Reading } from '../database/reading';
-import { liveStages } from '../deals/stageMoves';
+import { stagesOfKind } from '../deals/stageMoves';
 import { roundMoney } from '../money/amounts';
 import { averageDays, dealUnits, minutesBetween, ratio, rowCount, totalOf } from './arithmetic';
 import type { Lens } from './lens';
@@ -50,24 +50,22 @@ export async function funnel(reading: Reading, lens: Lens) {
     .select(['fromStageId', 'toStageId', rowCount, minutesBetween('enteredAt', 'at')])
     .groupBy(['fromStageId', 'toStageId'])
     .execute();
-  return liveStages(reading)
-    .filter(({ kind }) => kind === 'open')
-    .map(({ id, name, order }) => {
-      const tally = { left: 0, advanced: 0, lost: 0 };
-      let minutes = 0;
-      for (const group of groups.filter(({ fromStageId }) => fromStageId === id)) {
-        const to = reading.stages.find((stage) => stage.id === group.toStageId);
-        tally.left += group.count;
-        minutes += group.minutes;
-        if (to?.kind === 'lost') tally.lost += group.count;
-        else if (to && (to.kind === 'won' || to.order > order)) tally.advanced += group.count;
-      }
-      return {
-        stageId: id,
-        name,
-        ...tally,
-        conversion: ratio(tally.advanced, tally.left),
-        days: averageDays(minutes, tally.left),
-      };
-    });
+  return stagesOfKind(reading, 'open').map(({ id, name, order }) => {
+    const tally = { left: 0, advanced: 0, lost: 0 };
+    let minutes = 0;
+    for (const group of groups.filter(({ fromStageId }) => fromStageId === id)) {
+      const to = reading.stages.find((stage) => stage.id === group.toStageId);
+      tally.left += group.count;
+      minutes += group.minutes;
+      if (to?.kind === 'lost') tally.lost += group.count;
+      else if (to && (to.kind === 'won' || to.order > order)) tally.advanced += group.count;
+    }
+    return {
+      stageId: id,
+      name,
+      ...tally,
+      conversion: ratio(tally.advanced, tally.left),
+      days: averageDays(minutes, tally.left),
+    };
+  });
 }

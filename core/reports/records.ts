@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ActivityType, RelatedType } from '../activities/schema';
 import type { casePriorities } from '../cases/schema';
 import { sumMinorUnits, type Page, type Reading } from '../database/reading';
-import { isAtRisk } from '../deals/risk';
+import { isAtRisk, riskJudge, type Risk } from '../deals/risk';
 import type { LeadStatus } from '../leads/schema';
 import { fromMinorUnits } from '../money/amounts';
 import { rowCount, totalOf, weightOf } from './arithmetic';
@@ -24,7 +24,7 @@ const dealFigures = [
   'step',
 ] as const;
 const activityFigures = ['contacts', 'recent', 'overdueTasks'] as const;
-const leadFigures = ['leadsCreated', 'leadsConverted', 'untouchedLeads'] as const;
+const leadFigures = ['leadsCreated', 'untouchedLeads'] as const;
 
 /** Names the records behind one figure. `part` narrows it to a stage, a lost reason, a priority or a waterfall step. */
 export const sliceInput = lensInput.extend({
@@ -37,6 +37,10 @@ export type Slice = z.output<typeof sliceInput>;
 
 const isAmong = <Name extends string>(names: readonly Name[], name: string | undefined): name is Name =>
   names.includes(name as Name);
+
+/** Whether the period plays a part, as it does not for what is open now. */
+export const isDated = ({ figure }: Slice) =>
+  !isAmong(['open', 'atRisk', 'recent', 'overdueTasks', 'untouchedLeads', 'openCases'], figure);
 
 export function tableOf({ figure }: Slice) {
   if (isAmong(dealFigures, figure)) return 'deals';
@@ -82,11 +86,8 @@ function activitiesIn(reading: Reading, slice: Slice) {
   return slice.figure === 'recent' ? sets.doneActivities(reading, slice) : sets.overdueTasks(reading, slice);
 }
 
-function leadsIn(reading: Reading, slice: Slice) {
-  if (slice.figure === 'untouchedLeads') return sets.untouchedLeads(reading, slice);
-  const created = sets.leadsCreated(reading, slice);
-  return slice.figure === 'leadsConverted' ? created.where('status', '=', 'converted') : created;
-}
+const leadsIn = (reading: Reading, slice: Slice) =>
+  slice.figure === 'untouchedLeads' ? sets.untouchedLeads(reading, slice) : sets.leadsCreated(reading, slice);
 
 type Priority = (typeof casePriorities)[number];
 
@@ -104,6 +105,7 @@ export type Listed = { id: string; recordId: string; title: string; ownerId: str
       amount: string;
       lostReason: string | null;
       slippedFrom: string | null;
+      risks: Risk[];
     }
   | {
       table: 'activities';
@@ -142,6 +144,7 @@ async function listDeals(reading: Reading, slice: Slice, { limit, offset }: Page
       'lostReason',
       customerOf('deals'),
     ])
+    .select(['closedAt', 'expectedClose', 'nextStepAt', 'stageEnteredAt', 'lastContactAt', 'closeDatePushes'])
     .select((eb) => [
       eb.fn.coalesce('closedAt', 'expectedClose').as('date'),
       (slice.figure === 'slipped' ? earlierCloseDate(reading, slice) : sql<null>`null`).as('slippedFrom'),
@@ -149,10 +152,12 @@ async function listDeals(reading: Reading, slice: Slice, { limit, offset }: Page
     .orderBy('page.units', 'desc')
     .orderBy('page.id')
     .execute();
+  const risksOf = riskJudge(reading);
   return rows.map(({ units, ...row }) => ({
     ...row,
     table: 'deals',
     amount: fromMinorUnits(units, reading.org.currency),
+    risks: risksOf(row, reading.stages.find(({ id }) => id === row.stageId) ?? { idleDays: null }),
   }));
 }
 

@@ -1,7 +1,6 @@
 import { contactTypes } from '../activities/schema';
 import { openCaseStatuses } from '../cases/schema';
 import type { Reading } from '../database/reading';
-import type { StageKind } from '../deals/schema';
 import { peopleIn, rangeOf, type Lens } from './lens';
 
 /** The sets of records that reports count. A figure and the list behind it start from the same one, so they agree. */
@@ -11,9 +10,6 @@ const dealsOf = (reading: Reading, { scope }: Lens) =>
     .selectFrom('deals')
     .where('deals.ownerId', 'in', peopleIn(reading, scope))
     .where('deals.deletedAt', 'is', null);
-
-export const stageIdsOf = ({ stages }: Reading, kind: StageKind) =>
-  stages.filter((stage) => stage.kind === kind).map(({ id }) => id);
 
 export const openDeals = (reading: Reading, lens: Lens) => dealsOf(reading, lens).where('deals.closedAt', 'is', null);
 

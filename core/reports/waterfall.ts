@@ -4,7 +4,7 @@ import { sumMinorUnits, type Reading } from '../database/reading';
 import { roundMoney } from '../money/amounts';
 import { dealUnits, rowCount, totalOf } from './arithmetic';
 import { peopleIn, rangeOf, type Lens } from './lens';
-import { openDeals, stageIdsOf } from './sets';
+import { openDeals } from './sets';
 
 export const steps = [
   'opening',
@@ -36,7 +36,7 @@ const earlierValue = sql<string>`edit."fromValue"`;
 const wasOpen = (reading: Reading, start: string) => sql<SqlBool>`(deals."stageEnteredAt" < ${start} or coalesce((
     select move."fromStageId" from "stageChanges" as move
     where move."dealId" = deals.id and move.at >= ${start} order by move.at limit 1
-  ), deals."stageId") in (${sql.join(stageIdsOf(reading, 'open'))}))`;
+  ), deals."stageId") in (${sql.join(reading.stages.flatMap(({ id, kind }) => (kind === 'open' ? id : [])))}))`;
 
 /**
  * Each deal that was in the scope's pipeline during the period, with how it came in and how it went out.
@@ -132,6 +132,7 @@ export async function waterfall(reading: Reading, lens: Lens) {
   }
   let level = '0';
   return {
+    startDate: rangeOf(reading, lens).startDate,
     steps: steps.map((step) => {
       const { count, amount } = totalOf(reading, groupsIn(step));
       const effect: 'level' | 'gain' | 'loss' =

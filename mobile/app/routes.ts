@@ -42,6 +42,11 @@ export type Routes = {
   // Oversight
   Rep: Existing;
   Reports: undefined;
+  ReportRecords: { figure: string; scope: string; period: string; offset: string; part?: string };
+  Approvals: { scope: string } | undefined;
+  Targets: { scope: string; month?: string } | undefined;
+  PipelineChanges: undefined;
+  Losses: undefined;
 
   // The day's work
   TaskForm: NewOrExisting<Linked & { type: 'task' | 'meeting'; userId: string }>;

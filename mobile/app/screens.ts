@@ -13,6 +13,13 @@ import { LeadListScreen } from '../components/leads/LeadListScreen';
 // Quotes and products
 
 // Oversight
+import { ApprovalsScreen } from '../components/oversight/ApprovalsScreen';
+import { ChangesScreen } from '../components/oversight/ChangesScreen';
+import { LossesScreen } from '../components/oversight/LossesScreen';
+import { RepScreen } from '../components/oversight/RepScreen';
+import { TargetsScreen } from '../components/oversight/TargetsScreen';
+import { RecordsScreen } from '../components/reports/RecordsScreen';
+import { ReportsScreen } from '../components/reports/ReportsScreen';
 
 // The day's work
 import { TaskFormScreen } from '../components/tasks/TaskFormScreen';
@@ -50,6 +57,13 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   // Quotes and products
 
   // Oversight
+  Rep: ['rep/:id', RepScreen],
+  Reports: ['reports', ReportsScreen],
+  ReportRecords: ['report-records', RecordsScreen],
+  Approvals: ['approvals', ApprovalsScreen],
+  Targets: ['targets', TargetsScreen],
+  PipelineChanges: ['what-changed', ChangesScreen],
+  Losses: ['why-we-lose', LossesScreen],
 
   // The day's work
   TaskForm: ['task', TaskFormScreen],

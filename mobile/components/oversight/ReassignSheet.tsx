@@ -59,7 +59,7 @@ export function ReassignSheet({ table, ids, onClose, onDone }: Props) {
     else await saveAll(ids.map((id) => ({ table, id, payload: { ownerId } })));
     onDone?.();
     onClose();
-    showDone(t('oversight.reassign.done', { name: viewer.users.get(ownerId)?.name }));
+    showDone(t('oversight.reassign.done', { name: viewer.users.get(ownerId)?.name ?? '' }));
   });
   return (
     <FormProvider {...form}>

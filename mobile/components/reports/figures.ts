@@ -22,6 +22,7 @@ const monthFormats = {
 
 export const formatRate = (rate: number | null) => (rate === null ? DASH : percentFormat.format(rate));
 export const formatTenths = (value: number) => formatNumber(Math.round(value * 10) / 10);
+export const formatDays = (days: number) => t('reports.days', { count: Math.round(days) });
 export const formatMonth = (date: string, length: keyof typeof monthFormats) =>
   monthFormats[length].format(parseISO(date));
 export const orDash = <Value>(value: Value | null, format: (value: Value) => string) =>
