@@ -21,7 +21,7 @@ void preventAutoHideAsync();
 function CurrentScreen() {
   const { status, viewer } = useAppSelector(({ session }) => session);
   if (status === 'signedOut') return <EntranceScreen />;
-  if (status === 'starting' || !viewer) return <WaitingScreen />;
+  if (status !== 'signedIn' || !viewer) return <WaitingScreen />;
   return (
     <ViewerContext value={viewer}>
       <Navigation />

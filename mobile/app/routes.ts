@@ -62,7 +62,11 @@ export type Routes = {
 
   // Team, settings and sync
   Settings: undefined;
+  Profile: undefined;
+  Password: undefined;
+  Organisation: undefined;
   Team: undefined;
+  Member: Existing;
   Sync: undefined;
 };
 

@@ -28,6 +28,13 @@ import { TodayScreen } from '../components/today/TodayScreen';
 // Import and export
 
 // Team, settings and sync
+import { SettingsScreen } from '../components/settings/SettingsScreen';
+import { ProfileScreen } from '../components/settings/ProfileScreen';
+import { PasswordScreen } from '../components/settings/PasswordScreen';
+import { OrganisationScreen } from '../components/settings/OrganisationScreen';
+import { TeamScreen } from '../components/team/TeamScreen';
+import { MemberScreen } from '../components/team/MemberScreen';
+import { SyncScreen } from '../components/sync/SyncScreen';
 
 type Entry<Props> = [path: string, screen: ComponentType<Props>];
 
@@ -71,4 +78,11 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   // Import and export
 
   // Team, settings and sync
+  Settings: ['settings', SettingsScreen],
+  Profile: ['profile', ProfileScreen],
+  Password: ['password', PasswordScreen],
+  Organisation: ['organisation', OrganisationScreen],
+  Team: ['team', TeamScreen],
+  Member: ['member/:id', MemberScreen],
+  Sync: ['sync', SyncScreen],
 };

@@ -1,16 +1,16 @@
 import type { Change } from '@sales-crm/core/changes/Change';
 import { invalid } from '@sales-crm/core/changes/refusal';
-import { rulesFor, type Payload, type WritableTable } from '@sales-crm/core/changes/registry';
+import type { Payload, WritableTable } from '@sales-crm/core/changes/registry';
 import { tableNames, type TableName } from '@sales-crm/core/database/tables';
 import type { OutboxItem, Outcome, SyncPage } from '@sales-crm/core/sync/contract';
 import { directoryTables, type Viewer } from '@sales-crm/core/team/directory';
-import { sql } from 'kysely';
 import { listOf } from './bulk';
+import { correctFailed, isAction, requeue } from './corrections';
 import { readNote, writeNote } from './notes';
 import { bytesOf, dependentsOf, ITEM_BYTES_LIMIT, readOutbox } from './outbox';
 import type { PhoneDatabase } from './phoneTables';
 import { applyLocally, loadViewer, replay, rewind, tablesWritten, type Identity } from './replay';
-import { dropRecords, takePage } from './takePage';
+import { dropRecords, readCursor, takePage } from './takePage';
 
 /** One edit of one record. A record that does not exist yet is created. */
 export type Edit = {
@@ -35,8 +35,7 @@ async function dependenciesOf(db: PhoneDatabase, userId: string, item: OutboxIte
     .where('recordId', 'in', listOf(reads))
     .where('madeBy', '!=', item.id)
     .execute();
-  const isAction = rulesFor(item.table)?.actions?.some((action) => action in item.payload);
-  const edits = isAction
+  const edits = isAction(item)
     ? await db
         .selectFrom('outbox')
         .select('id')
@@ -92,7 +91,7 @@ export class LocalStore {
   }
 
   cursor() {
-    return readNote<string>(this.db, 'cursor');
+    return readCursor(this.db);
   }
 
   /** Applies edits and queues them, all or none. Throws the `Refusal` of a rule that says no. */
@@ -157,23 +156,8 @@ export class LocalStore {
     });
   }
 
-  /** Sends a failed item again. It takes a new id, since the server would only repeat its verdict on the old one. */
   retry(itemId: string) {
-    return this.rebase(async (db) => {
-      const id = this.setting.newId();
-      const retried = await db
-        .updateTable('outbox')
-        .set({ id, state: 'waiting', reason: null, attempts: 0 })
-        .where('id', '=', itemId)
-        .where('state', '=', 'failed')
-        .returning('id')
-        .execute();
-      if (retried.length > 0)
-        await db
-          .updateTable('outbox')
-          .set({ dependsOn: sql`replace(dependsOn, ${itemId}, ${id})` })
-          .execute();
-    });
+    return this.rebase((db) => requeue(db, itemId, this.setting.newId()));
   }
 
   /** Drops a failed item and everything that depends on it, and undoes them on this phone. */
@@ -193,6 +177,7 @@ export class LocalStore {
       await dropRecords(db);
       await db.deleteFrom('notes').execute();
       await writeNote(db, 'userId', nextUserId);
+      await db.deleteFrom('outbox').where('state', '=', 'accepted').execute();
       if (!keepOutbox) await db.deleteFrom('outbox').where('userId', '=', this.setting.identity.userId).execute();
       return tableNames;
     });
@@ -212,6 +197,7 @@ export class LocalStore {
     };
     if (bytesOf(item) > ITEM_BYTES_LIMIT) throw invalid('This is too large to save. An edit can be at most 1 MB.');
     const change = await applyLocally(db, viewer, item);
+    await correctFailed(db, viewer.user.id, item, this.setting.newId);
     const dependsOn = JSON.stringify(await dependenciesOf(db, viewer.user.id, item, change));
     await db
       .insertInto('outbox')

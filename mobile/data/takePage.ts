@@ -1,11 +1,17 @@
 import { encodeRow } from '@sales-crm/core/database/codec';
+import { sharedMigrations } from '@sales-crm/core/database/migrations/index';
 import { tableNames, type Row, type TableName } from '@sales-crm/core/database/tables';
 import type { SyncPage } from '@sales-crm/core/sync/contract';
 import { deleteRows, listOf, replaceRows } from './bulk';
-import { writeNote } from './notes';
+import { readNote, writeNote } from './notes';
 import { readOutbox } from './outbox';
 import type { PhoneDatabase } from './phoneTables';
 import { replay, rewind, type Identity } from './replay';
+
+// Rows pulled under an older schema lack the newer columns' values, so each schema keeps a cursor of its own.
+const CURSOR_NOTE = `cursor ${Object.keys(sharedMigrations).length}`;
+
+export const readCursor = (db: PhoneDatabase) => readNote<string>(db, CURSOR_NOTE);
 
 export async function dropRecords(db: PhoneDatabase) {
   for (const table of [...tableNames, 'kept' as const]) await db.deleteFrom(table).execute();
@@ -66,6 +72,6 @@ export async function takePage(db: PhoneDatabase, identity: Identity, page: Sync
   if (mustRebase) changed.push(...(await rewind(db)));
   await writeServerRows(db, page);
   if (mustRebase) changed.push(...(await replay(db, identity, await readOutbox(db, identity.userId))));
-  await writeNote(db, 'cursor', page.since);
+  await writeNote(db, CURSOR_NOTE, page.since);
   return changed;
 }

@@ -18,6 +18,7 @@ import { search } from './en/search';
 import { settings } from './en/settings';
 import { sync } from './en/sync';
 import { tasks } from './en/tasks';
+import { team } from './en/team';
 import { timeline } from './en/timeline';
 import { today } from './en/today';
 import { transfer } from './en/transfer';
@@ -42,6 +43,7 @@ const translation = {
   settings,
   sync,
   tasks,
+  team,
   timeline,
   today,
   transfer,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Api, sessionFrom } from '../../mobile/data/Api';
-import { pullChanges, pushOutbox } from '../../mobile/data/exchange';
+import { exchange } from '../../mobile/data/exchange';
 import { LocalStore } from '../../mobile/data/LocalStore';
 import { openPhoneDatabase } from '../../mobile/data/phoneTables';
 import { connectSqlite } from '../../server/database/sqlite';
@@ -12,8 +12,7 @@ export async function storeOnServer(client, file = ':memory:') {
   const store = await LocalStore.open({ db, identity: session, clock: Date.now, newId: randomUUID, onChange() {} });
   async function sync(address = client.address) {
     const api = new Api({ session: { ...session, address }, saveSession: async (renewed) => void (session = renewed) });
-    await pushOutbox(store, api);
-    await pullChanges(store, api);
+    await exchange(store, api);
   }
   await sync();
   const addLead = (company) => store.save([{ table: 'leads', id: randomUUID(), payload: { company } }]);

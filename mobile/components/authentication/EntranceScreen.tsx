@@ -1,19 +1,19 @@
-import { currencyCodes } from '@sales-crm/core/money/currencies';
-import { inviteAcceptance, registration, signIn as signInForm } from '@sales-crm/core/team/credentials';
+import { inviteAcceptance, passwordReset, registration, signIn as signInForm } from '@sales-crm/core/team/credentials';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
-import { z } from 'zod';
-import { fixedServerAddress, suggestedServerAddress } from '../../environment/settings';
+import type { z } from 'zod';
+import { fixedServerAddress } from '../../environment/settings';
 import { t } from '../../i18n/i18n';
-import { signIn } from '../../store/session';
+import { serverAddressInput } from '../../store/serverAddress';
+import { signIn, type WayIn } from '../../store/session';
 import { useAppSelector } from '../../store/store';
 import { Button } from '../common/Button';
-import { PickerField } from '../common/fields/ChoiceFields';
 import { TextField } from '../common/fields/TextField';
 import { FormError } from '../common/FormPage';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
+import { CurrencyField } from '../settings/CurrencyField';
 import { EntranceFrame } from './EntranceFrame';
 
 const WAYS = {
@@ -25,19 +25,16 @@ const WAYS = {
     button: 'auth.create',
     link: 'auth.createOrganisation',
   },
+  'reset-password': { schema: passwordReset, title: 'auth.resetTitle', button: 'auth.reset', link: 'auth.forgot' },
 } as const;
 
-type Way = keyof typeof WAYS;
-
-const address = z.url({ protocol: /^https?$/, error: t('auth.badAddress') });
-const currencies = currencyCodes.map((code) => ({ value: code, label: code }));
-
-/** Signs in, joins by invite, or creates an organisation. What was typed carries over from one to another. */
+/** Signs in, joins by invite, creates an organisation or resets a password. What was typed carries over from one to another. */
 export function EntranceScreen() {
-  const [way, setWay] = useState<Way>('login');
-  const notice = useAppSelector(({ session }) => session.notice);
-  const { form, submit } = useForm<FieldValues, FieldValues>((WAYS[way].schema as z.ZodObject).extend({ address }), {
-    address: fixedServerAddress ?? suggestedServerAddress,
+  const [way, setWay] = useState<WayIn>('login');
+  const { notice, address } = useAppSelector(({ session }) => session);
+  const schema = (WAYS[way].schema as z.ZodObject).extend({ address: serverAddressInput });
+  const { form, submit } = useForm<FieldValues, FieldValues>(schema, {
+    address,
     currency: getLocales()[0].currencyCode ?? 'USD',
     timeZone: getCalendars()[0].timeZone ?? undefined,
   });
@@ -53,19 +50,24 @@ export function EntranceScreen() {
         {!fixedServerAddress && <TextField name="address" label={t('auth.server')} kind="url" />}
         {way === 'accept-invite' && <TextField name="code" label={t('auth.code')} kind="code" />}
         {way === 'register' && <TextField name="organisationName" label={t('auth.organisationName')} kind="name" />}
-        {way === 'register' && <PickerField name="currency" label={t('auth.currency')} options={currencies} />}
-        {way !== 'login' && <TextField name="name" label={t('auth.name')} kind="name" autoComplete="name" />}
+        {way === 'register' && <CurrencyField />}
+        {way === 'reset-password' && (
+          <TextField name="code" label={t('auth.resetCode')} hint={t('auth.resetHint')} kind="code" />
+        )}
+        {'name' in WAYS[way].schema.shape && (
+          <TextField name="name" label={t('auth.name')} kind="name" autoComplete="name" />
+        )}
         <TextField name="email" label={t('auth.email')} kind="email" autoComplete="email" />
         <TextField
           name="password"
-          label={t('auth.password')}
+          label={t(way === 'reset-password' ? 'auth.newPassword' : 'auth.password')}
           kind="password"
           autoComplete={way === 'login' ? 'current-password' : 'new-password'}
           onSubmitEditing={enter}
         />
         <FormError />
         <Button label={t(WAYS[way].button)} onPress={enter} className="my-2" />
-        {(Object.keys(WAYS) as Way[])
+        {(Object.keys(WAYS) as WayIn[])
           .filter((other) => other !== way)
           .map((other) => (
             <Button

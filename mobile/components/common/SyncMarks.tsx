@@ -7,16 +7,24 @@ import { Pill } from './Pill';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-/** How many edits wait or have failed. Nothing is drawn when all is synced. */
+function useBadge(): Parameters<typeof Pill>[0] | null {
+  const { waiting, failed, loading, isOutdated } = useAppSelector(({ sync }) => sync);
+  if (isOutdated) return { label: t('sync.outdated'), tone: 'red', icon: 'alert-circle' };
+  if (failed > 0) return { label: t('common.failed', { count: failed }), tone: 'red', icon: 'alert-circle' };
+  if (waiting > 0) return { label: t('common.waiting', { count: waiting }), tone: 'amber', icon: 'upload-cloud' };
+  if (!loading) return null;
+  const percent = Math.min(99, Math.floor((100 * loading.done) / loading.total));
+  return { label: t('sync.loadingBadge', { percent: String(percent) }), tone: 'blue', icon: 'download-cloud' };
+}
+
+/** How many edits wait or have failed, or how far a full load has come. Nothing is drawn when all is synced. */
 export function SyncBadge() {
   const navigation = useNavigation();
-  const waiting = useAppSelector(({ sync }) => sync.waiting);
-  const failed = useAppSelector(({ sync }) => sync.failed);
-  if (waiting + failed === 0) return null;
-  const label = failed > 0 ? t('common.failed', { count: failed }) : t('common.waiting', { count: waiting });
+  const badge = useBadge();
+  if (!badge) return null;
   return (
-    <Tap aria-label={label} onPress={() => navigation.navigate('Sync')} className="min-h-11 justify-center">
-      <Pill label={label} tone={failed > 0 ? 'red' : 'amber'} icon={failed > 0 ? 'alert-circle' : 'upload-cloud'} />
+    <Tap aria-label={badge.label} onPress={() => navigation.navigate('Sync')} className="min-h-11 justify-center">
+      <Pill {...badge} />
     </Tap>
   );
 }

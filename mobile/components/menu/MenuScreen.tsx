@@ -3,26 +3,15 @@ import type { ScreenProps } from '../../app/routes';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
-import { signOut } from '../../store/session';
-import { useAppSelector } from '../../store/store';
 import { Avatar } from '../common/Avatar';
 import { MenuRow } from '../common/Card';
-import { confirm } from '../common/Dialog';
 import { Page } from '../common/Page';
 import { Text } from '../common/Text';
+import { useSignOut } from './useSignOut';
 
 export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
   const { user, org } = useViewer();
-  const unsent = useAppSelector(({ sync }) => sync.waiting + sync.failed);
-  async function leave() {
-    const question = {
-      title: t('menu.unsentTitle'),
-      body: t('menu.unsentBody', { count: unsent }),
-      confirmLabel: t('menu.signOut'),
-      destructive: true,
-    };
-    if (unsent === 0 || (await confirm(question))) await signOut();
-  }
+  const signOut = useSignOut();
   return (
     <Page title={t('common.menu')}>
       <View className="flex-row items-center gap-4 border-b border-line pb-4">
@@ -49,7 +38,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
       />
       <MenuRow icon="settings" label={t('menu.settings')} onPress={() => navigation.navigate('Settings')} />
       <MenuRow icon="refresh-cw" label={t('menu.sync')} onPress={() => navigation.navigate('Sync')} />
-      <MenuRow icon="log-out" label={t('menu.signOut')} onPress={leave} />
+      <MenuRow icon="log-out" label={t('menu.signOut')} onPress={signOut} />
     </Page>
   );
 }

@@ -132,12 +132,13 @@ const splitTags = (text: string) =>
     .map((tag) => tag.trim())
     .filter(Boolean);
 
-export const TagsField = () => (
+export const TagsField = (props: Partial<FieldProps>) => (
   <ParsedField<string[] | undefined>
     name="tags"
     label={t('common.tags')}
     hint={t('common.tagsHint')}
     toText={(tags = []) => tags.join(', ')}
     fromText={splitTags}
+    {...props}
   />
 );
