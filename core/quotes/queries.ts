@@ -144,3 +144,23 @@ export async function allPurchasesOf({ db, org }: Reading, { accountId }: { acco
 
 export const purchasesOf = async (reading: Reading, customer: { accountId: string }, { limit, offset }: Page) =>
   (await allPurchasesOf(reading, customer)).slice(offset, offset + limit);
+
+/** The contacts and deals that a quote for this customer can name. The primary contact comes first. */
+export async function linkChoicesOf({ db }: Reading, { accountId }: { accountId: string }) {
+  const contacts = await db
+    .selectFrom('contacts')
+    .select(['id', 'name'])
+    .where('accountId', '=', accountId)
+    .where('deletedAt', 'is', null)
+    .orderBy('isPrimary', 'desc')
+    .orderBy('search')
+    .execute();
+  const deals = await db
+    .selectFrom('deals')
+    .select(['id', 'title'])
+    .where('accountId', '=', accountId)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return { accountId, contacts, deals };
+}

@@ -36,7 +36,9 @@ export type Routes = {
   // Quotes and products
   Quote: Existing;
   NewQuote: { accountId?: string; dealId?: string } | undefined;
+  QuoteDetails: Existing;
   Products: undefined;
+  ProductForm: NewOrExisting;
   CompanyProfile: undefined;
 
   // Oversight

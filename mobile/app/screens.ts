@@ -11,6 +11,13 @@ import { LeadListScreen } from '../components/leads/LeadListScreen';
 // Deals
 
 // Quotes and products
+import { ProductFormScreen } from '../components/products/ProductFormScreen';
+import { ProductListScreen } from '../components/products/ProductListScreen';
+import { CompanyProfileScreen } from '../components/quotes/CompanyProfileScreen';
+import { NewQuoteScreen } from '../components/quotes/NewQuoteScreen';
+import { QuoteDetailsScreen } from '../components/quotes/QuoteDetailsScreen';
+import { QuoteListScreen } from '../components/quotes/QuoteListScreen';
+import { QuoteScreen } from '../components/quotes/QuoteScreen';
 
 // Oversight
 import { ApprovalsScreen } from '../components/oversight/ApprovalsScreen';
@@ -47,6 +54,7 @@ export const tabs: Partial<Record<TabName, Entry<object>>> = {
   // Pipeline
 
   // Quotes
+  Quotes: ['quotes', QuoteListScreen],
 
   // Customers
 };
@@ -62,6 +70,12 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   // Deals
 
   // Quotes and products
+  Quote: ['quotes/:id', QuoteScreen],
+  NewQuote: ['new-quote', NewQuoteScreen],
+  QuoteDetails: ['quotes/:id/details', QuoteDetailsScreen],
+  Products: ['products', ProductListScreen],
+  ProductForm: ['product-form', ProductFormScreen],
+  CompanyProfile: ['company-profile', CompanyProfileScreen],
 
   // Oversight
   Rep: ['rep/:id', RepScreen],

@@ -49,6 +49,9 @@ export function formatDate(value: string) {
   return (date.getFullYear() === new Date().getFullYear() ? dayFormat : fullDateFormat).format(date);
 }
 
+/** Always with its year, as a document needs. */
+export const formatFullDate = (value: string) => fullDateFormat.format(parseISO(value));
+
 export const formatTime = (instant: string) => timeFormat.format(parseISO(instant));
 
 /** Calendar days from today on this phone; negative in the past. */

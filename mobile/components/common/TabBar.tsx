@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import type { TabName } from '../../app/routes';
 import { t } from '../../i18n/i18n';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 const ICONS: Record<TabName, IconName> = {
   Today: 'sun',
@@ -14,18 +14,6 @@ const ICONS: Record<TabName, IconName> = {
   Quotes: 'file-text',
   Customers: 'briefcase',
 };
-
-function useIsKeyboardOpen() {
-  const [isOpen, setOpen] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return isOpen;
-}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   if (useIsKeyboardOpen()) return null;

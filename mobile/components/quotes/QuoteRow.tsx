@@ -5,6 +5,7 @@ import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
+import { quoteName } from './quoteName';
 import { StandingPill } from './StandingPill';
 
 /** One row of `listQuotes`. Under a customer or a deal, `hideCustomer` makes the number its title. */
@@ -12,7 +13,7 @@ export function QuoteRow({ quote, hideCustomer }: { quote: QuoteSummary; hideCus
   const navigation = useNavigation();
   const { org, user, users } = useViewer();
   const { id, standing, validUntil, ownerId } = quote;
-  const number = quote.number ?? t(`quotes.newOfKind.${quote.kind}`);
+  const number = quoteName(quote);
   const date =
     standing === 'sent' && validUntil
       ? t('quotes.validUntilDate', { date: formatDate(validUntil) })

@@ -1,1 +1,20 @@
-export const products = {} as const;
+export const products = {
+  title: 'Products',
+  searchHint: 'Name or SKU',
+  empty: 'No products yet',
+  emptyHint: 'Add what you sell. One priced at 0 serves for freight and other open prices.',
+  askAdmin: 'An admin adds them under Products in the menu.',
+  add: 'Add product',
+  newTitle: 'New product',
+  editTitle: 'Edit product',
+  name: 'Name',
+  sku: 'SKU',
+  unitPrice: 'Unit price',
+  unitPriceHint: 'The list price, before tax',
+  active: 'Active',
+  activeHint: 'An inactive product stays on existing quotes and cannot be added to new ones.',
+  inactive: 'Inactive',
+  saveAndAdd: 'Save and add another',
+  saved: 'Product saved',
+  deleted: 'Product deleted',
+} as const;
