@@ -1,6 +1,7 @@
 import { seedCustomers } from './customers';
 import { createFirm, type Firm } from './firm';
 import { seedProducts } from './products';
+import { seedQuotes } from './quotes';
 
 /** In order: each may build on the records of those before it. */
 const seeders: ((firm: Firm) => Promise<void>)[] = [
@@ -14,6 +15,7 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
   // deals
 
   // quotes
+  seedQuotes,
 
   // cases and tasks
 

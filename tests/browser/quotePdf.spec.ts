@@ -1,5 +1,6 @@
 import { extractText } from 'unpdf';
 import { expect, test } from '../support/browser';
+import { quoteExamples } from '../support/quoteExamples';
 import { lineOf, openShop } from '../support/quoting';
 
 /** Taps `button`, then prints the document that the app handed to the print dialog. Gives each page's text. */
@@ -127,3 +128,36 @@ test('names in any script, and markup in any field, print as text', async ({ fir
   expect(pages[0]).toContain('Příliš žluťoučký kůň');
   expect(pages[0]).toMatch(/1,000 \$0\.02925 \$29\.25/);
 });
+
+for (const currency of new Set(quoteExamples.map((example) => example.currency))) {
+  test(`the editor, the list, the server and the PDF agree on each ${currency} example`, async ({
+    server,
+    phoneOf,
+  }) => {
+    const { admin, rep, draft, driver } = await openShop(await server.firm({ currency }));
+    const shown = (amount) =>
+      Number(amount).toLocaleString('en-US', { style: 'currency', currency }).replace(/\s/g, ' ');
+    const saved = [];
+    for (const { taxRatePct, lines, totals } of quoteExamples.filter((example) => example.currency === currency)) {
+      await admin.save('organisations', { taxRatePct }, admin.orgId);
+      const quote = await draft({}, { lines: lines.map((line) => lineOf(driver, line)) });
+      expect(quote).toMatchObject(totals);
+      saved.push(quote);
+    }
+    const app = await phoneOf(rep);
+    await app.tab('Quotes');
+    for (const { number, subtotal, discountTotal, taxRatePct, tax, total } of saved) {
+      const discount = (Number(discountTotal) ? '−' : '') + shown(discountTotal);
+      const figures = `Subtotal ${shown(subtotal)} Discount ${discount} Tax ${taxRatePct}% ${shown(tax)} Total`;
+      await expect(app.button(new RegExp(number))).toContainText(shown(total));
+      await app.tap(new RegExp(number));
+      await expect(app.page.getByRole('group', { name: 'Totals' })).toHaveText(`${figures} ${shown(total)}`, {
+        useInnerText: true,
+      });
+      await app.tap('More actions');
+      const { pages } = await print(app, 'Preview PDF', `example-${currency}`);
+      expect(pages[0].replace(/\s+/g, ' ')).toContain(`${figures} (${currency}) ${shown(total)}`);
+      await app.tap('Back');
+    }
+  });
+}

@@ -1,5 +1,6 @@
 import { dateInDays, daysAgo } from '../../demo/firm';
 import { expect, test } from '../support/browser';
+import { loadNorthwind, samples } from '../support/northwind';
 import { lineOf, openShop } from '../support/quoting';
 
 const group = (app, name) => app.page.getByRole('group', { name, exact: true });
@@ -242,3 +243,21 @@ test('an admin keeps the catalogue', async ({ firm, phoneOf }) => {
     'HB-8 true',
   ]);
 });
+
+if (samples) {
+  test('Northwind can be browsed', async ({ firm, phoneOf }) => {
+    await loadNorthwind(firm);
+    const app = await phoneOf(firm.manager);
+    await app.tab('Quotes');
+    await app.sees('Quotes · 830', 'For me to approve · 355');
+    await app.shot('northwind-quotes');
+    await app.fill({ Search: '10248' });
+    await app.tap(/^Alfreds Futterkiste.*\$440\.00/);
+    await app.sees('Queso Cabrales', '11 · 12 × $14.00 · list $21.00', 'Approve');
+    await app.open('products');
+    await app.sees('Products · 77');
+    await app.open();
+    await app.tab('Customers');
+    await app.sees('Customers · 91');
+  });
+}

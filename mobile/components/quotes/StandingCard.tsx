@@ -16,7 +16,7 @@ import { StandingPill } from './StandingPill';
 type Quote = Row<'quotes'>;
 
 function explanationOf(viewer: Viewer, quote: Quote, standing: Standing) {
-  const nameOf = (id: string) => viewer.users.get(id)?.name;
+  const nameOf = (id: string) => viewer.users.get(id)?.name ?? '';
   if (quote.deletedAt) return t('quotes.isDeleted');
   if (!quote.statusChecked) return t('quotes.uncheckedHint');
   if (standing === 'expired') return t('quotes.expiredHint');
