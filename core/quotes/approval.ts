@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import Big from 'big.js';
+import { derivedId } from '../changes/ids';
 import type { Row } from '../database/tables';
 import type { Viewer } from '../team/directory';
 import type { QuoteLine } from './schema';
@@ -29,5 +28,5 @@ export function seenOf(quote: Quote) {
     [quote.notes, quote.terms, quote.taxRatePct],
     quote.lines.map((line) => [line.productId, line.description, line.qty, line.unitPrice, line.discountPct]),
   ];
-  return { status: quote.status, hash: bytesToHex(sha256(JSON.stringify(content))) };
+  return { status: quote.status, hash: derivedId(JSON.stringify(content)) };
 }
