@@ -1,4 +1,5 @@
 import { seedCustomers } from './customers';
+import { seedDeals } from './deals';
 import { createFirm, type Firm } from './firm';
 import { seedProducts } from './products';
 import { seedQuotes } from './quotes';
@@ -13,6 +14,7 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
   seedCustomers,
 
   // deals
+  seedDeals,
 
   // quotes
   seedQuotes,

@@ -6,6 +6,7 @@ import * as inputs from '../changes/inputs';
 import { handOver, handOverTasks } from '../changes/ownership';
 import { invalid } from '../changes/refusal';
 import { defineRules } from '../changes/rules';
+import { checkCustomValues } from '../customFields/values';
 import { isLiveQuote } from '../quotes/schema';
 import { addDaysToDate, dateIn } from '../time/calendar';
 import { dealInput } from './schema';
@@ -19,6 +20,7 @@ export const defaultCloseDate = (instant: string | Date, timeZone: string) =>
 export async function createDeal(change: Change, id: string, input: z.output<typeof dealInput>, ownerId: string) {
   const account = await requireRecord(change, 'accounts', input.accountId, 'read', 'accountId');
   await requireContactOf(change, account.id, input.contactId);
+  await checkCustomValues(change, 'deals', input.custom);
   const stage = resolveStage(change.viewer, input.stageId);
   await change.insert('deals', id, {
     ...input,
@@ -40,6 +42,7 @@ export const dealRules = defineRules('deals', {
   async update(change, deal, { stageId, lostReason, accountId, undoMoveTo, ...fields }) {
     if (accountId && accountId !== deal.accountId) throw invalid('A deal stays with its customer.', 'accountId');
     await requireContactOf(change, deal.accountId, fields.contactId);
+    await checkCustomValues(change, 'deals', fields.custom);
     const kept = change.winners('deals', deal, fields);
     const isPushedBack = kept.expectedClose !== undefined && kept.expectedClose > deal.expectedClose;
     const saved = await change.update('deals', deal, {

@@ -81,7 +81,11 @@ export async function undoMove(change: Change, deal: Row<'deals'>, movedToId: st
     ({ at, toStageId, userId, deletedAt }) =>
       at === deal.stageEnteredAt && toStageId === movedToId && userId === viewer.user.id && !deletedAt,
   );
-  if (!entry?.previous) throw invalid('This deal has moved again since, so the move cannot be undone.');
+  if (!entry?.previous) {
+    // The phone had not heard of a colleague's move, which stands. There is nothing for the user to put right.
+    if (change.authority) return;
+    throw invalid('This deal has moved again since, so the move cannot be undone.');
+  }
   if (Date.parse(change.at) - Date.parse(entry.at) > UNDO_WINDOW_MS) {
     throw invalid('It is too late to undo this move. Move the deal back instead.');
   }

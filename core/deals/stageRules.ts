@@ -1,6 +1,7 @@
 import type { Change } from '../changes/Change';
 import { invalid } from '../changes/refusal';
 import { defineRules } from '../changes/rules';
+import type { Directory } from '../team/directory';
 import { nameKey } from '../text/search';
 import { stageInput, type StageKind } from './schema';
 import { liveStages, resolveStage, stagesOfKind, type Stage } from './stageMoves';
@@ -49,6 +50,12 @@ async function placeAfterLast(change: Change, kind: StageKind) {
   }
   return order;
 }
+
+/** The orders to save so that two stages trade places. It numbers afresh, since two admins may have left a tie. */
+export const swapOrders = (directory: Directory, one: Stage, other: Stage) =>
+  liveStages(directory)
+    .map((stage) => (stage === one ? other : stage === other ? one : stage))
+    .flatMap((stage, order) => (stage.order === order ? [] : { id: stage.id, order }));
 
 async function removeInto(change: Change, stage: Stage, destinationId: string) {
   requireAnotherOfKind(change, stage);

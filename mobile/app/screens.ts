@@ -9,6 +9,10 @@ import { LeadListScreen } from '../components/leads/LeadListScreen';
 // Customers
 
 // Deals
+import { DealFormScreen } from '../components/deals/DealFormScreen';
+import { DealScreen } from '../components/deals/DealScreen';
+import { PipelineScreen } from '../components/deals/PipelineScreen';
+import { StagesScreen } from '../components/stages/StagesScreen';
 
 // Quotes and products
 import { ProductFormScreen } from '../components/products/ProductFormScreen';
@@ -51,7 +55,7 @@ export const tabs: Partial<Record<TabName, Entry<object>>> = {
 
   Leads: ['leads', LeadListScreen],
 
-  // Pipeline
+  Pipeline: ['pipeline', PipelineScreen],
 
   // Quotes
   Quotes: ['quotes', QuoteListScreen],
@@ -68,6 +72,9 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   // Customers
 
   // Deals
+  Deal: ['deals/:id', DealScreen],
+  DealForm: ['deal-form', DealFormScreen],
+  Stages: ['stages', StagesScreen],
 
   // Quotes and products
   Quote: ['quotes/:id', QuoteScreen],

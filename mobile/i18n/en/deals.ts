@@ -38,8 +38,8 @@ export const deals = {
   reasons: {
     closeDatePassed: 'It was due to close on {{date}}.',
     noNextStep: 'No task or meeting is planned.',
-    idle: 'No move or contact for {{days}} days; {{stage}} allows {{allowed}}.',
-    slipping: 'The close date was pushed back {{pushes}} times.',
+    idle: 'No move or contact for {{days, number}} days; {{stage}} allows {{allowed, number}}.',
+    slipping: 'The close date was pushed back {{pushes, number}} times.',
   },
   remedies: {
     closeDatePassed: 'Set a new date',
@@ -66,6 +66,8 @@ export const deals = {
   lostReason: 'Reason',
   lostReasonHint: 'Choose one above, or type your own.',
   reopen: 'Reopen in {{stage}}',
+  inStage: 'Now in {{stage}}',
+  closes: 'closes {{date}}',
   closedOn: '{{stage}} · {{date}}',
 
   newTitle: 'New deal',
@@ -82,9 +84,7 @@ export const deals = {
   readOnly: 'This is {{owner}}’s deal, so you can only read it.',
   log: 'Log',
   quote: 'Quote',
-  details: 'Details',
   quotes: 'Quotes',
-  newQuote: 'New quote',
   noQuotes: 'No quotes yet.',
   moreQuotes: 'Show more quotes',
   stageHistory: 'Stage history',
@@ -111,6 +111,7 @@ export const deals = {
     idleDays: 'Idle days',
     idleHint: 'A deal with no move or contact for longer is flagged. Leave it empty for no limit.',
     idleAfter: 'idle after {{count}} days',
+    closes: { won: 'Closes a deal as won', lost: 'Closes a deal as lost' },
     earlier: 'Move {{name}} up',
     later: 'Move {{name}} down',
     remove: 'Remove stage',
