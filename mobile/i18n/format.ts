@@ -41,6 +41,7 @@ export const typedToDecimal = (typed: string) => readTypedDecimal(typed, decimal
 
 const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
 const fullDateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: 'long' });
 const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
 /** A date or an instant's day, with its year unless that is this year. A date never shifts with the time zone. */
@@ -51,6 +52,8 @@ export function formatDate(value: string) {
 
 /** Always with its year, as a document needs. */
 export const formatFullDate = (value: string) => fullDateFormat.format(parseISO(value));
+
+export const formatWeekday = (value: string) => `${weekdayFormat.format(parseISO(value))}, ${formatDate(value)}`;
 
 export const formatTime = (instant: string) => timeFormat.format(parseISO(instant));
 

@@ -4,6 +4,10 @@ export const reasonOf = (error: unknown) => (error instanceof Error ? error.mess
 
 export const showProblem = (reason: string) => Toast.show({ type: 'problem', text1: reason, visibilityTime: 7000 });
 
+/** Tells of something that the user did not just do, so it stays longer and offers to open it. */
+export const showNotice = (message: string, open: () => unknown) =>
+  Toast.show({ type: 'done', text1: message, visibilityTime: 15_000, props: { open } });
+
 /** Confirms what was done, with Undo where `undo` is given. */
 export const showDone = (message: string, undo?: () => unknown) =>
   Toast.show({ type: 'done', text1: message, visibilityTime: undo ? 7000 : 3000, props: { undo } });

@@ -5,6 +5,7 @@ import { Text } from './Text';
 
 const KINDS = {
   main: { box: 'min-h-12 overflow-hidden bg-brand px-5', tone: 'white' },
+  solid: { box: 'min-h-11 bg-brand px-4', tone: 'white' },
   outline: { box: 'min-h-11 border border-brand bg-white px-4', tone: 'brand' },
   link: { box: 'min-h-11 px-2', tone: 'brand' },
   danger: { box: 'min-h-11 border border-red bg-white px-4', tone: 'red' },

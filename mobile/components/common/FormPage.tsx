@@ -17,7 +17,8 @@ export function FormError() {
   ) : null;
 }
 
-function LeaveGuard({ isSaving }: { isSaving(): boolean }) {
+/** Asks before a changed form is left. */
+export function LeaveGuard({ isSaving }: { isSaving(): boolean }) {
   const navigation = useNavigation();
   const { dirtyFields } = useFormState();
   usePreventRemove(Object.keys(dirtyFields).length > 0, async ({ data }) => {

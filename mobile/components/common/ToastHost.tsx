@@ -5,7 +5,8 @@ import { t } from '../../i18n/i18n';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-function message({ type, text1, isVisible, hide, props: { undo } }: ToastConfigParams<{ undo?(): unknown }>) {
+function message({ type, text1, isVisible, hide, props }: ToastConfigParams<{ undo?(): unknown; open?(): unknown }>) {
+  const action = props.undo ?? props.open;
   if (!isVisible) return null;
   return (
     <View
@@ -15,10 +16,10 @@ function message({ type, text1, isVisible, hide, props: { undo } }: ToastConfigP
       <Text size="small" tone="white" className="flex-1 py-3 pr-3">
         {text1}
       </Text>
-      {undo && (
-        <Tap onPress={() => (hide(), undo())} className="min-h-11 justify-center px-3">
+      {action && (
+        <Tap onPress={() => (hide(), action())} className="min-h-11 justify-center px-3">
           <Text size="small" strong tone="white">
-            {t('common.undo')}
+            {t(props.undo ? 'common.undo' : 'common.view')}
           </Text>
         </Tap>
       )}

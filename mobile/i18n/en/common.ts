@@ -8,6 +8,7 @@ export const common = {
   delete: 'Delete',
   restore: 'Restore',
   undo: 'Undo',
+  view: 'View',
   more: 'More actions',
   all: 'All',
   none: 'None',
