@@ -1,5 +1,6 @@
 import { seedCustomers } from './customers';
 import { seedDeals } from './deals';
+import { seedDailyWork } from './dailyWork';
 import { createFirm, type Firm } from './firm';
 import { seedProducts } from './products';
 import { seedQuotes } from './quotes';
@@ -20,6 +21,7 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
   seedQuotes,
 
   // cases and tasks
+  seedDailyWork,
 
   // targets
 ];

@@ -17,12 +17,21 @@ import type { Routes } from './http/routes';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 import { importRoutes } from './imports/routes';
+import { locationRoutes } from './location/routes';
 import { notificationRoutes } from './notifications/routes';
 import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
-const signedInRoutes: Routes[] = [teamRoutes, syncRoutes, reportRoutes, importRoutes, exportRoutes, notificationRoutes];
+const signedInRoutes: Routes[] = [
+  teamRoutes,
+  syncRoutes,
+  reportRoutes,
+  importRoutes,
+  exportRoutes,
+  notificationRoutes,
+  locationRoutes,
+];
 
 interface AppOptions {
   /** The folder holding the app's browser build. Without it only the API is served. */

@@ -4,14 +4,21 @@ import { listReminding } from './queries';
 /** iOS keeps 64 scheduled notifications and drops the rest without a word. */
 const SCHEDULED_LIMIT = 60;
 
+/** Android may deliver a reminder up to an hour late, and one that is still on its way must not be cancelled. */
+const LATENESS_MS = 3_600_000;
+
 export const reminderTime = (dueAt: string, remindMin: number) => Date.parse(dueAt) - remindMin * 60_000;
 
-/** The user's soonest reminders that are still to fire, each with its time in milliseconds. */
-export async function upcomingReminders(reading: Reading) {
-  const items = await listReminding(reading, reading.now.toISOString());
-  return items
+/** The user's soonest reminders, and those that have only just passed. `now` is by the device, which fires them. */
+export async function listReminders(reading: Reading, { now }: { now: string }) {
+  const time = Date.parse(now);
+  const reminders = (await listReminding(reading, new Date(time - LATENESS_MS).toISOString()))
     .map((item) => ({ ...item, fireAt: reminderTime(item.dueAt, item.remindMin) }))
-    .filter(({ fireAt }) => fireAt > reading.now.getTime())
-    .sort((a, b) => a.fireAt - b.fireAt)
-    .slice(0, SCHEDULED_LIMIT);
+    .sort((a, b) => a.fireAt - b.fireAt);
+  return [
+    ...reminders.filter(({ fireAt }) => fireAt <= time && fireAt > time - LATENESS_MS),
+    ...reminders.filter(({ fireAt }) => fireAt > time).slice(0, SCHEDULED_LIMIT),
+  ];
 }
+
+export type Reminder = Awaited<ReturnType<typeof listReminders>>[number];

@@ -1,4 +1,5 @@
 import type { Tables } from '@sales-crm/core/database/tables';
+import type { Ping } from '@sales-crm/core/location/schema';
 import type { Role } from '@sales-crm/core/team/schema';
 import type { ImportProgress } from '@sales-crm/core/transfer/contract';
 import type { Kysely } from 'kysely';
@@ -32,6 +33,8 @@ export interface ServerTables extends Tables {
     createdAt: string;
     deliveredAt: string | null;
   };
+  /** `flagged` marks a position of poor accuracy. */
+  locationPings: Ping & { orgId: string; userId: string; flagged: number };
   credentials: { userId: string; orgId: string; email: string; passwordHash: string; pushToken: string | null };
   refreshTokens: { hash: string; userId: string; orgId: string; parentHash: string | null; expiresAt: string };
   invites: {

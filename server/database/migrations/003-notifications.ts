@@ -1,6 +1,6 @@
 import { createTable, type Migrating } from '@sales-crm/core/database/ddl';
 
-export async function createNotifications(db: Migrating) {
+export async function createNotificationsAndPings(db: Migrating) {
   await createTable(db, 'notifications', {
     columns: {
       id: 'text not null',
@@ -12,6 +12,20 @@ export async function createNotifications(db: Migrating) {
       createdAt: 'text not null',
       deliveredAt: 'text',
     },
-    indexes: [['userId', 'deliveredAt']],
+    indexes: [['userId', 'deliveredAt', 'createdAt']],
+  });
+  await createTable(db, 'locationPings', {
+    columns: {
+      id: 'text not null',
+      orgId: 'text not null',
+      userId: 'text not null',
+      lat: 'double precision not null',
+      lng: 'double precision not null',
+      accuracyM: 'double precision',
+      flagged: 'integer not null',
+      at: 'text not null',
+    },
+    primaryKey: ['userId', 'id'],
+    indexes: [['at']],
   });
 }

@@ -1,12 +1,12 @@
 import { createSync } from './001-sync';
 import { createAuth } from './002-auth';
-import { createNotifications } from './003-notifications';
+import { createNotificationsAndPings } from './003-notifications';
 import { createImports } from './009-imports';
 
 /** The server's own tables. A released migration is never edited. */
 export const serverMigrations = {
   '001': createSync,
   '002': createAuth,
-  '003': createNotifications,
+  '003': createNotificationsAndPings,
   '009': createImports,
 };
