@@ -18,7 +18,7 @@ const companyName = sql<string | null>`coalesce(
 export function listAgenda(reading: Reading, { from }: { from: string | null }, { limit, offset }: Page) {
   const mine = myOpenActivities(reading);
   return (from ? mine.where((eb) => eb.or([eb('dueAt', '>=', from), eb('dueAt', 'is', null)])) : mine)
-    .select(['id', 'type', 'title', 'dueAt', 'relatedId', companyName])
+    .select(['id', 'type', 'title', 'dueAt', companyName])
     .orderBy(undatedLast)
     .orderBy('id')
     .limit(limit)

@@ -2,6 +2,8 @@
 import { ContactSheets } from '../components/contact/ContactSheets';
 
 // Reminders, notifications and location
+import { Tracking } from '../components/location/Tracking';
+import { Alerts } from '../components/notifications/Alerts';
 
 /** What runs beside the screens for as long as someone is signed in. */
 export function Companions() {
@@ -11,6 +13,8 @@ export function Companions() {
       <ContactSheets />
 
       {/* Reminders, notifications and location */}
+      <Alerts />
+      <Tracking />
     </>
   );
 }

@@ -33,6 +33,12 @@ import { RecordsScreen } from '../components/reports/RecordsScreen';
 import { ReportsScreen } from '../components/reports/ReportsScreen';
 
 // The day's work
+import { CaseFormScreen } from '../components/cases/CaseFormScreen';
+import { CaseListScreen } from '../components/cases/CaseListScreen';
+import { CaseScreen } from '../components/cases/CaseScreen';
+import { CheckInScreen } from '../components/location/CheckInScreen';
+import { LocationSharingScreen } from '../components/location/LocationSharingScreen';
+import { NotificationsScreen } from '../components/notifications/NotificationsScreen';
 import { TaskFormScreen } from '../components/tasks/TaskFormScreen';
 import { TodayScreen } from '../components/today/TodayScreen';
 
@@ -95,6 +101,12 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
 
   // The day's work
   TaskForm: ['task', TaskFormScreen],
+  Notifications: ['notifications', NotificationsScreen],
+  Cases: ['cases', CaseListScreen],
+  Case: ['cases/:id', CaseScreen],
+  CaseForm: ['case-form', CaseFormScreen],
+  CheckIn: ['check-in', CheckInScreen],
+  LocationSharing: ['location-sharing', LocationSharingScreen],
 
   // Import and export
 

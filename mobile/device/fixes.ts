@@ -2,6 +2,7 @@ import type { Position } from '@sales-crm/core/location/schema';
 import { t } from '../i18n/i18n';
 
 export const FIX_TIMEOUT_MS = 20_000;
+export const SAMPLE_EVERY_MS = 30_000;
 
 export type PositionProblem = 'denied' | 'servicesOff' | 'noFix';
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
+import { useUnread } from '../../store/inbox';
 import { Avatar } from './Avatar';
 import { IconButton } from './Button';
 import { Gradient } from './Gradient';
@@ -16,6 +17,7 @@ import { Text } from './Text';
 export function TopRow({ onBand, children }: { onBand?: boolean; children: ReactNode }) {
   const navigation = useNavigation();
   const { user } = useViewer();
+  const unread = useUnread().length;
   return (
     <View className="flex-row items-center gap-2">
       <Tap aria-label={t('common.menu')} onPress={() => navigation.navigate('Menu')}>
@@ -23,12 +25,21 @@ export function TopRow({ onBand, children }: { onBand?: boolean; children: React
       </Tap>
       <View className="flex-1">{children}</View>
       <SyncBadge />
-      <IconButton
-        label={t('common.notifications')}
-        icon="bell"
-        kind={onBand ? 'onBand' : 'tint'}
-        onPress={() => navigation.navigate('Notifications')}
-      />
+      <View>
+        <IconButton
+          label={t('common.notifications')}
+          icon="bell"
+          kind={onBand ? 'onBand' : 'tint'}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+        {unread > 0 && (
+          <View
+            role="img"
+            aria-label={t('notifications.unread', { count: unread })}
+            className="pointer-events-none absolute right-0 top-0 h-3.5 w-3.5 rounded-full border-2 border-white bg-red"
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { reminderTime } from '@sales-crm/core/activities/reminders';
 import { relatedTables, type ActivityType, type RelatedType } from '@sales-crm/core/activities/schema';
 import { activeTeam } from '@sales-crm/core/team/directory';
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { ChipRow, ChoiceChips } from '../common/Chips';
@@ -58,9 +59,11 @@ export function LinkFields() {
   return (
     <>
       <FieldFrame label={t('tasks.linkedTo')}>
-        <ChipRow wrap>
-          <ChoiceChips options={linkOptions} value={chosen} onChange={choose} />
-        </ChipRow>
+        <View className="-mx-4">
+          <ChipRow>
+            <ChoiceChips options={linkOptions} value={chosen} onChange={choose} />
+          </ChipRow>
+        </View>
       </FieldFrame>
       {chosen && <RecordField name="relatedId" table={relatedTables[chosen]} label={t(`tasks.linkTypes.${chosen}`)} />}
     </>

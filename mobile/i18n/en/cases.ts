@@ -1,7 +1,9 @@
 export const cases = {
   title: 'Cases',
   searchHint: 'Subject, category or customer',
-  empty: 'No cases to handle',
+  empty: 'No cases yet',
+  add: 'Log a case',
+  status: 'Status',
   emptyHint: 'Log a customer’s problem here, and follow it until it is closed.',
   newTitle: 'New case',
   editTitle: 'Edit case',
@@ -29,7 +31,6 @@ export const cases = {
   closeBody: 'Closing is final: the case cannot be reopened or edited.',
   reassign: 'Reassign',
   deleted: 'Case deleted',
-  isDeleted: 'This case was deleted',
   comments: 'Comments',
   comment: 'Comment',
   addComment: 'Add comment',

@@ -1,1 +1,26 @@
-export const today = {} as const;
+export const today = {
+  morning: 'Good morning',
+  afternoon: 'Good afternoon',
+  evening: 'Good evening',
+  add: 'Add',
+  lead: 'Lead',
+  clear: 'Nothing planned for today',
+  clearHint: 'Tasks and meetings appear here in time order.',
+  late: 'Was due {{time}}',
+  plan: 'Plan a task',
+  showEarlier: 'Show {{count}} more overdue',
+  setUp: 'Next steps',
+  hideSetUp: 'Hide these steps',
+  steps: {
+    products: 'Add your products',
+    company: 'Fill in your company details',
+    invites: 'Invite your team',
+    import: 'Import leads and customers',
+  },
+  stepHints: {
+    products: 'Quotations are made of them',
+    company: 'They head every quotation',
+    invites: 'Each person joins with a code',
+    import: 'From a spreadsheet',
+  },
+} as const;
