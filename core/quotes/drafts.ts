@@ -66,15 +66,20 @@ export async function editDraft(change: Change, quote: Quote, edit: DraftEdit) {
   }
   const { lines: _, lineOrder: __, refreshTax, ...typed } = edit;
   const details = change.winners('quotes', quote, typed);
-  const account = await requireRecord(change, 'accounts', details.accountId ?? quote.accountId, 'read', 'accountId');
-  const hasMoved = account.id !== quote.accountId;
-  await requireLinks(change, account.id, details);
+  // Looked up only when needed: a former owner's late edit still counts, though she no longer reads the customer.
+  const account =
+    details.accountId || refreshTax
+      ? await requireRecord(change, 'accounts', details.accountId ?? quote.accountId, 'read', 'accountId')
+      : null;
+  const accountId = account?.id ?? quote.accountId;
+  const hasMoved = accountId !== quote.accountId;
+  await requireLinks(change, accountId, details);
   const { lines, fieldTimes } = await mergeLines(change, quote, edit);
-  const taxRatePct = hasMoved || refreshTax ? taxRateFor(change.viewer, account) : quote.taxRatePct;
+  const taxRatePct = account && (hasMoved || refreshTax) ? taxRateFor(change.viewer, account) : quote.taxRatePct;
   return change.update('quotes', quote, {
     ...(hasMoved && { dealId: null, contactId: null }),
     ...details,
-    ...(details.accountId && { accountId: account.id }),
+    ...(details.accountId && { accountId }),
     ...pricedFields(lines, taxRatePct, change.viewer.org.currency),
     fieldTimes,
     updatedAt: change.at > quote.updatedAt ? change.at : quote.updatedAt,

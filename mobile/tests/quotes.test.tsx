@@ -54,6 +54,7 @@ test('a quote sent with no signal is shared as a draft on the firm’s paper', a
   await openDraft();
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   await screen.findByText('Sent · waiting', {}, patiently);
+  await waitFor(() => expect(screen.getByTestId('quote')).toHaveProp('pointerEvents', 'auto'), patiently);
   fireEvent.press(screen.getByRole('button', { name: 'PDF' }));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), patiently);
   expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 612, height: 792 }));

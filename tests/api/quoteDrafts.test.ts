@@ -95,6 +95,15 @@ test.each([
   await expect(shared.draft(values)).rejects.toThrow(reason);
 });
 
+test('a price typed before the customer was reassigned is kept, but its sending is not', async () => {
+  const { rep, colleague, manager, account, draft } = await newShop();
+  const { id, lines } = await draft({}, { updatedAt: daysAgo(2) });
+  await manager.save('accounts', { ownerId: colleague.id }, account.id);
+  await rep.save('quotes', { lines: [{ id: lines[0].id, unitPrice: '90' }], updatedAt: daysAgo(1) }, id);
+  await expect(rep.save('quotes', { status: 'sent', updatedAt: daysAgo(1) }, id)).rejects.toThrow('not available');
+  expect(await colleague.all('quotes')).toMatchObject([{ status: 'draft', subtotal: '90.00' }]);
+});
+
 test('a quote holds 500 lines and no more', async () => {
   const { rep, draft, driver } = shared;
   const { id, subtotal } = await draft({}, { lines: Array.from({ length: 500 }, () => lineOf(driver)) });

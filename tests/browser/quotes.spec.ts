@@ -10,6 +10,7 @@ const storedQuote = async (user, id) => (await user.all('quotes')).find((quote) 
 async function choose(app, ...products) {
   for (const product of products) await app.tap(new RegExp(`^${product}`));
   await app.tap(/^Add \d+ products?$/);
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function fromMenu(app, action) {
@@ -102,10 +103,10 @@ test('a draft is edited offline, saves itself, and its sending waits for the ser
 
   await app.tap('Add product');
   await app.fill({ Search: 'srv-cal' });
-  await app.doesNotSee('TD-40 · Already on this quote');
+  await app.doesNotSee('TD-40 · $100.00 · Already on this quote');
   await app.tap(/^Calibration visit/);
   await app.fill({ Search: '' });
-  await app.sees('TD-40 · Already on this quote');
+  await app.sees('TD-40 · $100.00 · Already on this quote');
   await app.shot('quote-picker');
   await choose(app, 'Stainless');
   await figure(app, 'Torque driver', 'Unit price').fill('84,99');
@@ -143,7 +144,7 @@ test('a draft is edited offline, saves itself, and its sending waits for the ser
   await app.sees('$747.13');
   await app.page.reload();
   await app.sees('$747.13');
-  await app.tap('Send');
+  await app.button('Send').click({ clickCount: 2, delay: 100, position: { x: 300, y: 20 } });
   await app.sees('Sent · waiting');
   await app.shot('quote-waiting');
   await app.goOnline();

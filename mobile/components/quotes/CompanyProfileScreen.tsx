@@ -36,7 +36,7 @@ function LogoField() {
   }
   return (
     <FieldFrame label={t('quotes.profile.logo')} hint={t('quotes.profile.logoHint')} error={fieldState.error?.message}>
-      <View className="flex-row flex-wrap items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3 py-1">
         {logo ? (
           <>
             <Image

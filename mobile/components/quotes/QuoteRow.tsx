@@ -16,12 +16,12 @@ export function QuoteRow({ quote, hideCustomer }: { quote: QuoteSummary; hideCus
   const number = quoteName(quote);
   const date =
     standing === 'sent' && validUntil
-      ? t('quotes.validUntilDate', { date: formatDate(validUntil) })
+      ? t('quotes.untilDate', { date: formatDate(validUntil) })
       : formatDate(quote.createdAt);
   return (
     <RowCard
       title={hideCustomer ? number : (quote.accountName ?? number)}
-      subtitle={dotted(!hideCustomer && number, date, ownerId !== user.id && users.get(ownerId)?.name)}
+      subtitle={dotted(!hideCustomer && number, date)}
       recordId={id}
       badge={
         <>
@@ -30,6 +30,12 @@ export function QuoteRow({ quote, hideCustomer }: { quote: QuoteSummary; hideCus
         </>
       }
       onPress={() => navigation.navigate('Quote', { id })}
-    />
+    >
+      {ownerId !== user.id && (
+        <Text size="small" tone="quiet">
+          {users.get(ownerId)?.name}
+        </Text>
+      )}
+    </RowCard>
   );
 }

@@ -12,6 +12,7 @@ import { Button } from '../common/Button';
 import { confirm } from '../common/Dialog';
 import { Page } from '../common/Page';
 import { MoreButton } from '../common/Sheet';
+import { useContactActions } from '../contact/useContactActions';
 import { ApprovalButtons } from './ApprovalButtons';
 import { QuoteContents } from './QuoteContents';
 import { QuoteHistory } from './QuoteHistory';
@@ -23,6 +24,7 @@ import { WinDealSheet } from './WinDealSheet';
 
 /** The steps that get a button at the foot, the likeliest first. The rest are in the menu. */
 const PROMINENT: Step[] = ['accept', 'order', 'revise', 'recall'];
+const CONTACT_LABELS: string[] = [t('contact.actions.call'), t('contact.actions.email')];
 const ICONS = {
   recall: 'corner-up-left',
   decline: 'thumbs-down',
@@ -37,6 +39,7 @@ export function QuoteSummary({ quote, steps }: { quote: Row<'quotes'>; steps: St
   const menu = useQuoteMenu();
   const account = useRecord('accounts', quote.accountId);
   const deal = useRecord('deals', quote.dealId);
+  const contact = useContactActions({ table: 'quotes', id: quote.id });
   const [sheet, setSheet] = useState<ExplainedStep | 'win' | null>(null);
   const close = () => setSheet(null);
   const openDeal = deal && !deal.closedAt && !deal.deletedAt && viewer.team.has(deal.ownerId) ? deal : null;
@@ -100,6 +103,7 @@ export function QuoteSummary({ quote, steps }: { quote: Row<'quotes'>; steps: St
       <ActionTray
         actions={[
           { label: t('quotes.pdf'), icon: 'file-text', onPress: () => menu.share(quote) },
+          ...contact.actions.filter(({ label }) => CONTACT_LABELS.includes(label)),
           {
             label: t('quotes.customer'),
             icon: 'briefcase',

@@ -33,6 +33,7 @@ export const quotes = {
   },
   unchecked: '{{standing}} · waiting',
   uncheckedHint: 'The server checks this step as soon as you are online.',
+  untilDate: 'until {{date}}',
   validUntilDate: 'valid until {{date}}',
 
   customer: 'Customer',
@@ -152,7 +153,7 @@ export const quotes = {
 
   winTitle: 'Update the deal?',
   winAmount: 'Set its amount to {{amount}}',
-  winAmountHint: 'The quote’s value before tax. It is now {{amount}}.',
+  winAmountHint: 'The quote’s value before tax. The deal now says {{amount}}.',
   winStage: 'Mark it won',
   winConfirm: 'Update deal',
   winSkip: 'Not now',

@@ -88,16 +88,11 @@ export function ProductPicker({ accountId, present = [], onAdd, onClose }: Props
           return (
             <RowCard
               title={name}
-              subtitle={dotted(sku, present.includes(id) && t('quotes.onQuote'))}
+              subtitle={dotted(sku, formatMoney(unitPrice, currency), present.includes(id) && t('quotes.onQuote'))}
               selected={isChosen}
               badge={
-                <View className="flex-row items-center gap-3">
-                  <Text strong className="shrink">
-                    {formatMoney(unitPrice, currency)}
-                  </Text>
-                  <View role="img" aria-label={t(isChosen ? 'quotes.chosen' : 'quotes.notChosen')}>
-                    <Icon name={isChosen ? 'check-circle' : 'circle'} size={22} color={isChosen ? 'brand' : 'quiet'} />
-                  </View>
+                <View role="img" aria-label={t(isChosen ? 'quotes.chosen' : 'quotes.notChosen')}>
+                  <Icon name={isChosen ? 'check-circle' : 'circle'} size={22} color={isChosen ? 'brand' : 'quiet'} />
                 </View>
               }
               onPress={() =>

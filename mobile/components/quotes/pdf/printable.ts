@@ -82,17 +82,18 @@ function linesTable({ quote: { lines }, currency }: QuoteDocument) {
   </table>`;
 }
 
+/** Kept on one page where it fits, so that the customer signs under the total. */
 function closing({ quote, parties, currency }: QuoteDocument) {
   return markup`<div class="closing"><table class="totals">
     ${totalRows(quote, quote.taxRatePct, currency).map(({ label, value }) => markup`<tr><th>${label}</th><td>${value}</td></tr>`)}
     <tr class="total"><th>${t('quotes.document.totalIn', { currency })}</th><td>${formatMoney(quote.total, currency)}</td></tr>
-  </table></div>
+  </table>
   ${titled(t('quotes.notes'), quote.notes)}
   ${titled(t('quotes.terms'), quote.terms)}
   <div class="signing">
     <p class="strong">${t('quotes.document.acceptance')} <bdi>${parties.customer.name}</bdi></p>
     <div><p>${t('quotes.document.name')}</p><p>${t('quotes.document.date')}</p><p>${t('quotes.document.signature')}</p></div>
-  </div>`;
+  </div></div>`;
 }
 
 /** A quote's document, the same for a phone's PDF and a browser's print dialog. */

@@ -6,9 +6,9 @@ const cssText = (text: string) =>
   `"${text.replace(/[^\w -]/gu, (character) => `\\${character.codePointAt(0)?.toString(16)} `)}"`;
 
 /** A background, because it is the one thing that every print engine repeats on each page. */
-function watermark(word: string) {
-  const tile = markup`<svg xmlns="http://www.w3.org/2000/svg" width="680" height="440"><text x="340" y="250" text-anchor="middle" transform="rotate(-24 340 220)" font-family="sans-serif" font-size="96" font-weight="700" fill="${colors.line}">${word}</text></svg>`;
-  return `html { background: url("data:image/svg+xml,${encodeURIComponent(tile.text)}") top center repeat-y; }`;
+function watermark(word: string, tileHeight: number) {
+  const tile = markup`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 680 440"><text x="340" y="250" text-anchor="middle" transform="rotate(-24 340 220)" font-family="sans-serif" font-size="96" font-weight="700" fill="${colors.line}">${word}</text></svg>`;
+  return `html { background: url("data:image/svg+xml,${encodeURIComponent(tile.text)}") top center / 100% ${tileHeight}pt repeat-y; }`;
 }
 
 export const stylesOf = ({ width, height, margin }: Printable['page'], caption: string, mark: string | null) => `
@@ -18,7 +18,7 @@ export const stylesOf = ({ width, height, margin }: Printable['page'], caption: 
     @bottom-left { content: ${cssText(caption)}; font: 8pt sans-serif; color: ${colors.quiet}; }
     @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${colors.quiet}; }
   }
-  ${mark ? watermark(mark) : ''}
+  ${mark ? watermark(mark, height / 2 - margin) : ''}
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { font: 9.5pt/1.45 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif; color: ${colors.ink}; }
   p { white-space: pre-wrap; overflow-wrap: anywhere; }
