@@ -1,8 +1,12 @@
 import { isOpenCase } from '../cases/schema';
 import type { Change } from '../changes/Change';
 import { handOver, handOverTasks } from '../changes/ownership';
-import { Refusal } from '../changes/refusal';
+import { invalid, Refusal } from '../changes/refusal';
 import { defineRules } from '../changes/rules';
+import { checkCustomValues } from '../customFields/values';
+import type { Fields } from '../database/tables';
+import { mergeInput } from '../merge/fields';
+import { mergeRecords } from '../merge/mergeRecords';
 import { isLiveQuote } from '../quotes/schema';
 import { accountInput } from './schema';
 
@@ -21,10 +25,24 @@ async function openWorkOf(change: Change, accountId: string) {
 const counted = (rows: unknown[], noun: string) =>
   rows.length === 0 ? [] : [`${rows.length} ${noun}${rows.length > 1 ? 's' : ''}`];
 
+async function checkFields(change: Change, { lat, lng, custom }: Fields<'accounts'>) {
+  if (typeof lat !== typeof lng) throw invalid('A position needs both its latitude and its longitude.');
+  await checkCustomValues(change, 'accounts', custom);
+}
+
 export const accountRules = defineRules('accounts', {
-  input: accountInput,
-  create: (change, id, input, { ownerId }) => change.insert('accounts', id, { ...input, ownerId }),
-  update: (change, account, input) => change.edit('accounts', account, input),
+  input: accountInput.extend({ merge: mergeInput.optional() }),
+  actions: ['merge'],
+  async create(change, id, { merge, ...fields }, { ownerId }) {
+    if (merge) throw invalid('Save the customer before merging it.');
+    await checkFields(change, fields);
+    await change.insert('accounts', id, { ...fields, ownerId });
+  },
+  async update(change, account, { merge, ...fields }) {
+    await checkFields(change, fields);
+    const saved = await change.edit('accounts', account, fields);
+    if (merge) await mergeRecords(change, 'accounts', saved, merge);
+  },
   async beforeDelete(change, account) {
     const { deals, quotes, cases } = await openWorkOf(change, account.id);
     const open = [...counted(deals, 'open deal'), ...counted(quotes, 'live quote'), ...counted(cases, 'open case')];

@@ -2,6 +2,7 @@ import { requireRecord } from '../changes/access';
 import type { Change } from '../changes/Change';
 import { invalid } from '../changes/refusal';
 import { defineRules } from '../changes/rules';
+import type { Row } from '../database/tables';
 import { contactInput } from './schema';
 
 const customerId = async (change: Change, id: string) =>
@@ -14,14 +15,42 @@ export async function requireContactOf(change: Change, accountId: string | null,
     throw invalid('Choose one of this customer’s contacts.', 'contactId');
 }
 
+type Contact = Row<'contacts'>;
+
+async function demoteOthers(change: Change, { id, accountId, isPrimary, deletedAt }: Contact) {
+  if (!isPrimary || deletedAt) return;
+  for (const other of await change.where('contacts', 'accountId', accountId)) {
+    if (other.id !== id && other.isPrimary) await change.update('contacts', other, { isPrimary: false });
+  }
+}
+
+/** Someone who has left a customer is no longer the person for its open work. What happened keeps her name. */
+async function leaveOpenWork(change: Change, { id, accountId }: Contact) {
+  const unlink = async <T extends 'deals' | 'quotes' | 'activities'>(table: T, isOpen: (row: Row<T>) => boolean) => {
+    for (const row of await change.where(table, 'accountId', accountId)) {
+      if (row.contactId === id && isOpen(row))
+        await change.update<'deals' | 'quotes' | 'activities'>(table, row, { contactId: null });
+    }
+  };
+  await unlink('deals', ({ closedAt }) => !closedAt);
+  await unlink('quotes', ({ status }) => status === 'draft');
+  await unlink('activities', ({ done }) => !done);
+}
+
 export const contactRules = defineRules('contacts', {
   input: contactInput,
   actions: ['accountId'],
-  create: async (change, id, input) =>
-    change.insert('contacts', id, { ...input, accountId: await customerId(change, input.accountId) }),
-  update: async (change, contact, input) =>
-    change.edit('contacts', contact, {
-      ...input,
-      accountId: input.accountId && (await customerId(change, input.accountId)),
-    }),
+  async create(change, id, input) {
+    const accountId = await customerId(change, input.accountId);
+    await demoteOthers(change, await change.insert('contacts', id, { ...input, accountId }));
+  },
+  async update(change, before, input) {
+    const accountId = input.accountId && (await customerId(change, input.accountId));
+    const kept = change.winners('contacts', before, { ...input, accountId });
+    const moves = kept.accountId !== undefined && kept.accountId !== before.accountId;
+    const contact = await change.update('contacts', before, moves ? { isPrimary: false, ...kept } : kept);
+    if (moves) await leaveOpenWork(change, before);
+    if (kept.isPrimary) await demoteOthers(change, contact);
+  },
+  afterDeleteOrRestore: demoteOthers,
 });

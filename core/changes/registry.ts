@@ -4,6 +4,7 @@ import { contactRules } from '../accounts/contactChanges';
 import { activityRules } from '../activities/changes';
 import { caseCommentRules, caseRules } from '../cases/changes';
 import { templateRules } from '../contact/templates';
+import { customFieldRules } from '../customFields/changes';
 import type { TableName } from '../database/tables';
 import { dealRules } from '../deals/dealChanges';
 import { stageRules } from '../deals/stageRules';
@@ -26,6 +27,7 @@ const rulesByTable = {
   templates: templateRules,
   accounts: accountRules,
   contacts: contactRules,
+  customFields: customFieldRules,
   deals: dealRules,
   stages: stageRules,
   activities: activityRules,

@@ -131,10 +131,14 @@ const caseEvents = (accountId: string, search: string, kind: EventKind, time: st
   },
 });
 
+/** A customer's id, and those of the customers that were merged into it. */
+const idsOf = (accountId: string) =>
+  sql`select id from accounts where id = ${accountId} or "mergedIntoId" = ${accountId}`;
+
 function ownerChanges({ relatedType, relatedId }: TimelineSubject): TimelineSource {
-  const related = sql`select id from accounts where id = ${relatedId}
+  const related = sql`${idsOf(relatedId)}
     union all select id from deals where "accountId" = ${relatedId} and "deletedAt" is null
-    union all select id from leads where "convertedAccountId" = ${relatedId}`;
+    union all select id from leads where "convertedAccountId" in (${idsOf(relatedId)})`;
   return {
     group: 'owner',
     from: sql`"fieldChanges" f`,
@@ -159,7 +163,10 @@ function ownerChanges({ relatedType, relatedId }: TimelineSubject): TimelineSour
 const conversions = ({ relatedType, relatedId }: TimelineSubject): TimelineSource => ({
   group: 'owner',
   from: sql`leads l`,
-  where: [is(relatedType === 'lead' ? 'l.id' : 'l.convertedAccountId', relatedId), sql`l.status = 'converted'`],
+  where: [
+    relatedType === 'lead' ? is('l.id', relatedId) : sql`l."convertedAccountId" in (${idsOf(relatedId)})`,
+    sql`l.status = 'converted'`,
+  ],
   columns: {
     id: ref('l.id'),
     kind: sql.lit('converted'),

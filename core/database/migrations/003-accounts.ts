@@ -31,7 +31,7 @@ export async function createAccounts(db: Migrating) {
       phoneKey: 'text',
       search: 'text not null',
     },
-    [['ownerId', 'nameKey'], ['orgId', 'nameKey'], ['emailKey'], ['phoneKey']],
+    [['ownerId', 'nameKey'], ['orgId', 'nameKey'], ['emailKey'], ['phoneKey'], ['mergedIntoId']],
   );
   await createSyncedTable(
     db,
