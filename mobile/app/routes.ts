@@ -22,6 +22,8 @@ export type Routes = {
   // Customers
   Customer: Existing;
   CustomerForm: NewOrExisting;
+  Contact: Existing;
+  ContactForm: NewOrExisting<{ accountId: string }>;
   LogActivity: NewOrExisting<Linked>;
   FieldHistory: Existing & { table: 'leads' | 'accounts' | 'deals' };
   Merge: Existing & { table: 'leads' | 'accounts' };

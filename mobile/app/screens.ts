@@ -7,6 +7,16 @@ import { LeadFormScreen } from '../components/leads/LeadFormScreen';
 import { LeadListScreen } from '../components/leads/LeadListScreen';
 
 // Customers
+import { CustomFieldsScreen } from '../components/customFields/CustomFieldsScreen';
+import { ContactScreen } from '../components/customers/ContactScreen';
+import { ContactFormScreen } from '../components/customers/ContactFormScreen';
+import { CustomerScreen } from '../components/customers/CustomerScreen';
+import { CustomerFormScreen } from '../components/customers/CustomerFormScreen';
+import { CustomerListScreen } from '../components/customers/CustomerListScreen';
+import { FieldHistoryScreen } from '../components/history/FieldHistoryScreen';
+import { RecentlyDeletedScreen } from '../components/history/RecentlyDeletedScreen';
+import { MergeScreen } from '../components/merge/MergeScreen';
+import { LogActivityScreen } from '../components/timeline/LogActivityScreen';
 
 // Deals
 import { DealFormScreen } from '../components/deals/DealFormScreen';
@@ -66,7 +76,7 @@ export const tabs: Partial<Record<TabName, Entry<object>>> = {
   // Quotes
   Quotes: ['quotes', QuoteListScreen],
 
-  // Customers
+  Customers: ['customers', CustomerListScreen],
 };
 
 export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenProps<Name>> } = {
@@ -76,6 +86,15 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   LeadForm: ['lead-form', LeadFormScreen],
 
   // Customers
+  Customer: ['customers/:id', CustomerScreen],
+  CustomerForm: ['customer-form', CustomerFormScreen],
+  Contact: ['contacts/:id', ContactScreen],
+  ContactForm: ['contact-form', ContactFormScreen],
+  LogActivity: ['log-activity', LogActivityScreen],
+  FieldHistory: ['history/:table/:id', FieldHistoryScreen],
+  Merge: ['merge/:table/:id', MergeScreen],
+  CustomFields: ['custom-fields', CustomFieldsScreen],
+  RecentlyDeleted: ['recently-deleted', RecentlyDeletedScreen],
 
   // Deals
   Deal: ['deals/:id', DealScreen],

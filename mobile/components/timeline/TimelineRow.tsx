@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ActivityType, outcomes } from '@sales-crm/core/activities/schema';
 import { isActivityKind } from '@sales-crm/core/history/timeline';
 import type { TimelineItem, TimelineSubject } from '@sales-crm/core/history/timelineSources';
+import type { QuoteEventName } from '@sales-crm/core/quotes/schema';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { dotted, formatAmount, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -41,7 +42,7 @@ function titleOf(item: TimelineItem, { relatedType }: TimelineSubject, { stages,
     }
     case 'quote':
       return dotted(
-        naming(title ?? t('timeline.unnumbered'), state ?? ''),
+        naming(title ?? t('timeline.unnumbered'), t(`quotes.events.${state as QuoteEventName}`)),
         amount && formatAmount(amount, org.currency),
       );
     case 'caseOpened':
@@ -52,7 +53,7 @@ function titleOf(item: TimelineItem, { relatedType }: TimelineSubject, { stages,
     case 'converted':
       return t(relatedType === 'lead' ? 'timeline.convertedHere' : 'timeline.converted');
     default:
-      return dotted(title, state && t(`timeline.outcomes.${state as (typeof outcomes)[number]}`));
+      return dotted(title, state && t(`contact.outcomes.${state as (typeof outcomes)[number]}`));
   }
 }
 
