@@ -2,6 +2,8 @@ import { handOverTasks } from '../changes/ownership';
 import { invalid } from '../changes/refusal';
 import { defineRules } from '../changes/rules';
 import type { Row } from '../database/tables';
+import { mergeInput } from '../merge/fields';
+import { mergeRecords } from '../merge/mergeRecords';
 import { convertLead } from './conversion';
 import { conversionInput, leadInput } from './schema';
 
@@ -10,14 +12,17 @@ function refuseIfConverted(lead: Row<'leads'>) {
 }
 
 export const leadRules = defineRules('leads', {
-  input: leadInput.extend({ conversion: conversionInput.optional() }),
-  actions: ['conversion'],
-  create(change, id, { conversion, ...fields }, { ownerId }) {
+  input: leadInput.extend({ conversion: conversionInput.optional(), merge: mergeInput.optional() }),
+  actions: ['conversion', 'merge'],
+  create(change, id, { conversion, merge, ...fields }, { ownerId }) {
+    if (merge) throw invalid('Save the lead before merging it.');
     if (conversion || fields.status === 'converted') throw invalid('Save the lead before converting it.', 'status');
     return change.insert('leads', id, { ...fields, ownerId });
   },
-  async update(change, lead, { conversion, status, ...fields }) {
+  async update(change, lead, { conversion, merge, status, ...fields }) {
     refuseIfConverted(lead);
+    if (merge && (conversion || status || Object.keys(fields).length > 0)) throw invalid('Send a merge on its own.');
+    if (merge) return mergeRecords(change, 'leads', lead, merge);
     if (status !== 'converted' && !conversion) return change.edit('leads', lead, { ...fields, status });
     if (status !== 'converted' || !conversion)
       throw invalid('A conversion needs the status "converted" and the ids of its customer and contact.');
