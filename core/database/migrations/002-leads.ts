@@ -28,7 +28,14 @@ export async function createLeads(db: Migrating) {
       phoneKey: 'text',
       search: 'text not null',
     },
-    [['ownerId', 'createdAt'], ['orgId', 'createdAt'], ['orgId', 'nameKey'], ['emailKey'], ['phoneKey']],
+    [
+      ['ownerId', 'createdAt'],
+      ['orgId', 'createdAt'],
+      ['orgId', 'nameKey'],
+      ['emailKey'],
+      ['phoneKey'],
+      ['convertedAccountId'],
+    ],
   );
   await createSyncedTable(
     db,

@@ -26,7 +26,7 @@ export async function createActivities(db: Migrating) {
     },
     [
       ['relatedId', 'done', 'doneAt'],
-      ['accountId', 'done', 'doneAt'],
+      ['accountId', 'done', 'doneAt', 'deletedAt'],
       ['userId', 'done', 'doneAt'],
       ['userId', 'done', 'dueAt'],
     ],
