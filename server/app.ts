@@ -7,7 +7,7 @@ import Fastify, { type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { z } from 'zod';
-import { authenticate } from './auth/caller';
+import { authenticator } from './auth/caller';
 import { signInRoutes, teamRoutes } from './auth/routes';
 import { signingKey } from './auth/secrets';
 import { exportRoutes } from './exports/routes';
@@ -62,7 +62,7 @@ export async function buildApp(services: Services, { webRoot, logger = false }: 
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
-  await app.register(jwt, { secret: await signingKey(services.db), verify: { cache: true } });
+  await app.register(jwt, { secret: await signingKey(services.db) });
   await app.register(swagger, {
     openapi: { info: { title: 'Sales CRM', version: '1' } },
     transform: jsonSchemaTransform,
@@ -75,7 +75,7 @@ export async function buildApp(services: Services, { webRoot, logger = false }: 
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   signInRoutes(app, services);
   await app.register(async (signedIn) => {
-    signedIn.addHook('onRequest', (request) => authenticate(services, request));
+    signedIn.addHook('onRequest', authenticator(services));
     for (const routes of signedInRoutes) routes(signedIn.withTypeProvider<ZodTypeProvider>(), services);
   });
   if (webRoot) await serveWebApp(app, webRoot);
