@@ -237,8 +237,8 @@ test('an admin keeps the catalogue', async ({ firm, phoneOf }) => {
   await app.page.getByRole('checkbox', { name: 'Active' }).click();
   await app.tap('Save');
   await expect(app.button(/^Freight/)).toContainText('Inactive');
-  await app.shot('products');
   await app.sync();
+  await app.shot('products');
   expect((await firm.rep.all('products')).map(({ sku, active }) => `${sku} ${active}`).sort()).toEqual([
     'FREIGHT false',
     'HB-8 true',

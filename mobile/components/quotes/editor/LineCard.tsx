@@ -41,7 +41,7 @@ function Figure({ row, draft, field, places = 0, className, before, after }: Fig
             selectTextOnFocus
             maxLength={24}
             onBlur={draft.saveSoon.flush}
-            className={`min-h-11 w-0 grow rounded-3xl font-regular text-base text-ink web:outline-brand ${before ? 'px-0 text-center' : 'px-3'}`}
+            className={`min-h-11 w-0 grow font-regular text-base text-ink web:outline-brand ${before ? 'rounded-lg px-0 text-center' : 'rounded-3xl px-3'}`}
             {...text}
           />
           {after}
@@ -64,6 +64,7 @@ interface Props {
 function LineCardOf({ row, draft, lastPaid, isDescribing, onDescribe, onMenu }: Props) {
   const { currency } = useViewer().org;
   const { id, line, shown, problems } = row;
+  const places = minorDigits(currency);
   const stepper = (step: 1 | -1) => (
     <IconButton
       label={t(step > 0 ? 'quotes.oneMore' : 'quotes.fewer')}
@@ -111,7 +112,13 @@ function LineCardOf({ row, draft, lastPaid, isDescribing, onDescribe, onMenu }: 
           before={stepper(-1)}
           after={stepper(1)}
         />
-        <Figure row={row} draft={draft} field="unitPrice" className="basis-24" places={minorDigits(currency)} />
+        <Figure
+          row={row}
+          draft={draft}
+          field="unitPrice"
+          className={padDecimal(shown.unitPrice, places).length > 8 ? 'basis-36' : 'basis-24'}
+          places={places}
+        />
         <Figure row={row} draft={draft} field="discountPct" className="basis-20" />
       </View>
       {(isDescribing || shown.description !== '') && (

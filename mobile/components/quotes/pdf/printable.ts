@@ -7,6 +7,7 @@ import { markup } from './markup';
 import { stylesOf } from './styles';
 
 const PAGES = { A4: { width: 595, height: 842, margin: 42 }, Letter: { width: 612, height: 792, margin: 42 } };
+const SHORT_TERMS = 600;
 
 /** A user's text, kept from turning the direction of what stands around it. */
 const paragraph = (text: string | null, style = '') => text && markup`<p class="${style}"><bdi>${text}</bdi></p>`;
@@ -82,9 +83,10 @@ function linesTable({ quote: { lines }, currency }: QuoteDocument) {
   </table>`;
 }
 
-/** Kept on one page where it fits, so that the customer signs under the total. */
+/** Kept on one page, so that the customer signs under the total, unless long terms would then leave a page half empty. */
 function closing({ quote, parties, currency }: QuoteDocument) {
-  return markup`<div class="closing"><table class="totals">
+  const isShort = `${quote.notes ?? ''}${quote.terms ?? ''}`.length < SHORT_TERMS;
+  return markup`<div class="${isShort && 'together'}"><table class="totals">
     ${totalRows(quote, quote.taxRatePct, currency).map(({ label, value }) => markup`<tr><th>${label}</th><td>${value}</td></tr>`)}
     <tr class="total"><th>${t('quotes.document.totalIn', { currency })}</th><td>${formatMoney(quote.total, currency)}</td></tr>
   </table>

@@ -27,7 +27,7 @@ export const stylesOf = ({ width, height, margin }: Printable['page'], caption: 
   img { display: block; max-width: 170pt; max-height: 54pt; margin-bottom: 8pt; }
   table { border-collapse: collapse; }
   th { font-weight: inherit; text-align: left; }
-  tr, .closing, .signing { break-inside: avoid; }
+  tr, .together, .totals, .signing { break-inside: avoid; }
   header, .parties { display: flex; justify-content: space-between; align-items: flex-start; gap: 28pt; }
   header { padding-bottom: 14pt; border-bottom: 2pt solid ${colors.brand}; }
   .title { flex: none; text-align: right; }
