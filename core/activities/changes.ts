@@ -9,6 +9,8 @@ import { activityInput, relatedTables } from './schema';
 
 type Activity = Row<'activities'>;
 
+const COMMENT_PREVIEW = 200;
+
 async function resolveLink(change: Change, { relatedType, relatedId }: Fields<'activities'>): Promise<ActivityLink> {
   if (!relatedType && !relatedId) return { relatedType: null, relatedId: null, accountId: null };
   if (!relatedId) throw invalid('Choose the record to link.', 'relatedId');
@@ -35,6 +37,22 @@ async function tellAssignee(change: Change, { id, userId, type, title, done }: A
   });
 }
 
+/** A note on a colleague's deal is a comment. A logged text message is a note too, but has an outcome. */
+async function tellDealOwner(
+  change: Change,
+  { type, outcome, userId, relatedType, relatedId, title, notes }: Activity,
+) {
+  const { user } = change.viewer;
+  const isComment = type === 'note' && !outcome && userId === user.id && relatedType === 'deal';
+  const deal = isComment && relatedId && (await change.get('deals', relatedId));
+  if (!deal || deal.ownerId === user.id) return;
+  await change.authority?.notify([deal.ownerId], {
+    title: `${user.name} commented on ${deal.title}`,
+    body: [...(notes ?? title)].slice(0, COMMENT_PREVIEW).join(''),
+    data: { table: 'deals', id: deal.id },
+  });
+}
+
 async function markLeadContacted(change: Change, { relatedType, relatedId, outcome }: Activity) {
   const lead = relatedType === 'lead' && relatedId && outcome === 'reached' && (await change.get('leads', relatedId));
   if (lead && lead.status === 'new') await change.edit('leads', lead, { status: 'contacted' });
@@ -58,6 +76,7 @@ export const activityRules = defineRules('activities', {
     await refreshFollowUp(change, activity);
     await markLeadContacted(change, activity);
     await tellAssignee(change, activity);
+    await tellDealOwner(change, activity);
   },
   async update(change, before, { relatedType, relatedId, done, doneAt, ...fields }) {
     if (fields.userId && fields.userId !== before.userId) requireAssignable(change, fields.userId, 'userId');
