@@ -6,6 +6,7 @@ import type { Change } from './Change';
 import { setDeleted } from './deletion';
 import { filing, isOwned, isReadByEveryone } from './filing';
 import * as inputs from './inputs';
+import { tellNewOwner } from './ownership';
 import { forbidden, invalid, notFound, parseOrRefuse } from './refusal';
 import { rulesFor } from './registry';
 import type { AnyRules } from './rules';
@@ -61,8 +62,9 @@ async function reassign(change: Change, rules: AnyRules, row: AnyRow, ownerId: s
     requireAssignable(change, ownerId);
   }
   const saved = (await change.edit(rules.table, row as never, { ownerId })) as AnyRow;
-  if (change.authority && saved.ownerId !== row.ownerId)
-    await rules.afterReassign?.(change, saved as never, row.ownerId as string);
+  if (!change.authority || saved.ownerId === row.ownerId) return;
+  await rules.afterReassign?.(change, saved as never, row.ownerId as string);
+  await tellNewOwner(change, rules.table, saved);
 }
 
 async function update(change: Change, rules: AnyRules, found: AnyRow, payload: Payload) {

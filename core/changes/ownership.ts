@@ -1,5 +1,6 @@
-import type { Row } from '../database/tables';
+import type { AnyRow, Row, TableName } from '../database/tables';
 import type { Change } from './Change';
+import { filing } from './filing';
 
 export type OwnedTable = 'leads' | 'accounts' | 'deals' | 'quotes' | 'cases';
 
@@ -27,4 +28,24 @@ export async function handOver<T extends OwnedTable>(
   for (const row of rows as Row<OwnedTable>[]) {
     if (row.ownerId === from && !row.deletedAt) await change.update<OwnedTable>(table, row, { ownerId: to });
   }
+}
+
+/** However many records are reassigned together, their new owner hears of it once. */
+export async function tellNewOwner({ viewer: { user }, authority }: Change, table: TableName, row: AnyRow) {
+  if (row.ownerId === user.id) return;
+  const { noun } = filing[table];
+  const name = String(row.title ?? row.name ?? row.company ?? row.subject ?? row.number ?? '');
+  await authority?.notify([row.ownerId as string], {
+    title: `${user.name} gave you a ${noun}`,
+    body: name,
+    data: { table, id: row.id },
+    series: {
+      key: `reassigned ${table} ${user.id}`,
+      summary: (count) => ({
+        title: `${user.name} gave you ${count} ${noun}s`,
+        body: `${name} and ${count - 1} more`,
+        data: {},
+      }),
+    },
+  });
 }

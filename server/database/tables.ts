@@ -32,6 +32,8 @@ export interface ServerTables extends Tables {
     data: string;
     createdAt: string;
     deliveredAt: string | null;
+    series: string | null;
+    seriesCount: number | null;
   };
   /** `flagged` marks a position of poor accuracy. */
   locationPings: Ping & { orgId: string; userId: string; flagged: number };

@@ -11,6 +11,8 @@ export async function createNotificationsAndPings(db: Migrating) {
       data: 'text not null',
       createdAt: 'text not null',
       deliveredAt: 'text',
+      series: 'text',
+      seriesCount: 'integer',
     },
     indexes: [['userId', 'deliveredAt', 'createdAt']],
   });
