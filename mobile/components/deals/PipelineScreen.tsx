@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { summarisePipeline } from '@sales-crm/core/deals/queries';
+import { peopleIn } from '@sales-crm/core/reports/lens';
 import { formatAmount } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useQuery, useViewer } from '../../store/hooks';
@@ -9,6 +10,7 @@ import { EmptyState, NoMatches } from '../common/EmptyState';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
 import { ForecastView } from '../oversight/ForecastView';
+import { useLens } from '../oversight/LensChips';
 import { TeamView } from '../oversight/TeamView';
 import { DealBoard } from './DealBoard';
 import { DealList } from './DealList';
@@ -49,13 +51,16 @@ function Deals({ pipeline, isBoardEmpty }: { pipeline: PipelineFilter; isBoardEm
 }
 
 export function PipelineScreen() {
-  const { user, org } = useViewer();
+  const viewer = useViewer();
+  const { user, org } = viewer;
+  const [{ scope }] = useLens();
   const pipeline = usePipelineFilter();
   const { view, setView, setSearch, filter } = pipeline;
   const leadsTeam = user.role !== 'rep';
   const segment = leadsTeam ? view.segment : 'board';
-  // Team and Forecast do not show the board's filters, so their header must not follow them.
-  const summary = useQuery(summarisePipeline, segment === 'board' ? filter : {});
+  // Team and Forecast do not show the board's filters, so their header follows their own choice of people.
+  const reviewed = scope === 'team' ? {} : { ownerIds: peopleIn(viewer, scope) };
+  const summary = useQuery(summarisePipeline, segment === 'board' ? filter : reviewed);
   return (
     <TabPage
       wide={segment === 'board'}
