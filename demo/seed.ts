@@ -4,6 +4,7 @@ import { seedDailyWork } from './dailyWork';
 import { createFirm, type Firm } from './firm';
 import { seedProducts } from './products';
 import { seedQuotes } from './quotes';
+import { seedTargets } from './targets';
 
 /** In order: each may build on the records of those before it. */
 const seeders: ((firm: Firm) => Promise<void>)[] = [
@@ -24,6 +25,7 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
   seedDailyWork,
 
   // targets
+  seedTargets,
 ];
 
 /** Fills a server with a made-up firm, through the same API as the app. */

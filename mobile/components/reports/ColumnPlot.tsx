@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { colors, type ColorName } from '../../theme/theme';
 
@@ -20,25 +21,28 @@ export default function ColumnPlot({ stacks, slotWidth, height }: Props) {
   const barWidth = Math.min(slotWidth * 0.62, WIDEST_COLUMN);
   const spacing = slotWidth - barWidth;
   return (
-    <BarChart
-      stackData={stacks.map((segments) => ({
-        stacks: segments.map(({ size, color }) => ({ value: size, color: colors[color] })),
-      }))}
-      maxValue={height}
-      height={height}
-      width={slotWidth * stacks.length}
-      barWidth={barWidth}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
-      endSpacing={0}
-      yAxisLabelWidth={0}
-      yAxisExtraHeight={0}
-      xAxisLabelsHeight={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      disablePress
-      disableScroll
-    />
+    // The library applies its own initial spacing twice to stacks.
+    <View testID="column-plot" style={{ paddingLeft: spacing / 2 }}>
+      <BarChart
+        stackData={stacks.map((segments) => ({
+          stacks: segments.map(({ size, color }) => ({ value: size, color: colors[color] })),
+        }))}
+        maxValue={height}
+        height={height}
+        width={slotWidth * stacks.length}
+        barWidth={barWidth}
+        spacing={spacing}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisExtraHeight={0}
+        xAxisLabelsHeight={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 }

@@ -1,13 +1,19 @@
 import { lazy, Suspense, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import type { Segment } from './ColumnPlot';
 
-const ColumnPlot = lazy(() => import('./ColumnPlot'));
+const loadPlot = () => import('./ColumnPlot');
+const ColumnPlot = lazy(loadPlot);
+
+/** Fetches the chart code ahead of need, while a browser may still have a network. */
+export const preloadCharts = () => void loadPlot().catch(() => undefined);
 
 const HEIGHT = 128;
+const EMPTY_HEIGHT = 24;
 /** A value above zero is never drawn thinner than this, however small beside the others. */
 const THINNEST = 2;
 
@@ -34,7 +40,9 @@ const sizeOf = ({ segments, mark = 0 }: Column) =>
 /** Stacked columns. Each is one labelled button laid over the drawing, so it can be read out and tapped however short it is. */
 export function Columns({ columns }: { columns: Column[] }) {
   const [width, setWidth] = useState(0);
-  const scale = (HEIGHT - THINNEST * 2) / (Math.max(...columns.map(sizeOf)) || 1);
+  const tallest = Math.max(...columns.map(sizeOf));
+  const height = tallest > 0 ? HEIGHT : EMPTY_HEIGHT;
+  const scale = (height - THINNEST * 2) / (tallest || 1);
   const stacks = columns.map(({ segments }) =>
     segments.map(({ size, color }) => ({ color, size: size > 0 ? Math.max(size * scale, THINNEST) : 0 })),
   );
@@ -43,16 +51,19 @@ export function Columns({ columns }: { columns: Column[] }) {
       <View
         aria-hidden
         className="pointer-events-none absolute left-0 right-0 top-0 overflow-hidden border-b border-line"
-        style={{ height: HEIGHT + 1 }}
+        style={{ height: height + 1 }}
       >
-        <Suspense>
-          {width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={HEIGHT} />}
-        </Suspense>
+        {/* A browser that is offline may not have the chart code; the labels then stand alone. */}
+        <ErrorBoundary fallback={null}>
+          <Suspense>
+            {width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={height} />}
+          </Suspense>
+        </ErrorBoundary>
       </View>
       <View className="flex-row">
         {columns.map(({ key, spoken, mark, label, text, icon, onPress }) => (
           <Tap key={key} aria-label={spoken} onPress={onPress} className="flex-1 items-center">
-            <View className="mb-1.5 w-full items-center" style={{ height: HEIGHT }}>
+            <View className="mb-1.5 w-full items-center" style={{ height }}>
               {mark ? (
                 <View
                   className="absolute h-0.5 w-[84%] max-w-16 rounded-full bg-ink"
