@@ -18,6 +18,7 @@ import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 import { importRoutes } from './imports/routes';
 import { locationRoutes } from './location/routes';
+import { leadRoutes } from './leads/routes';
 import { notificationRoutes } from './notifications/routes';
 import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
@@ -26,6 +27,7 @@ import { syncRoutes } from './sync/routes';
 const signedInRoutes: Routes[] = [
   teamRoutes,
   syncRoutes,
+  leadRoutes,
   reportRoutes,
   importRoutes,
   exportRoutes,

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { accountInput, contactInput } from '../accounts/schema';
 import * as inputs from '../changes/inputs';
 import { customValuesInput, type CustomValue } from '../customFields/schema';
 import { column, defineTable, derived } from '../database/columns';
+import { dealInput } from '../deals/schema';
 import { phoneKey, phoneSearchText } from '../text/phone';
 import { emailKey, nameKey, searchText } from '../text/search';
 
@@ -9,7 +11,8 @@ export const leadSources = ['web', 'referral', 'event', 'cold', 'other'] as cons
 export const leadStatuses = ['new', 'contacted', 'qualified', 'disqualified', 'converted'] as const;
 export type LeadStatus = (typeof leadStatuses)[number];
 
-export const isOpenLead = ({ status }: { status: LeadStatus }) => status !== 'disqualified' && status !== 'converted';
+export const openLeadStatuses: readonly LeadStatus[] = ['new', 'contacted', 'qualified'];
+export const isOpenLead = ({ status }: { status: LeadStatus }) => openLeadStatuses.includes(status);
 
 export const leads = defineTable(
   {
@@ -65,8 +68,18 @@ export const leadInput = z.strictObject({
   sourceId: inputs.optionalText('Source id'),
 });
 
-export const conversionInput = z.strictObject({
+/** What the user may change while converting. Whatever is left out comes from the lead. */
+export const conversionDetails = z.strictObject({
+  account: accountInput.pick({ name: true }).optional(),
+  contact: contactInput.pick({ name: true, title: true, phone: true, email: true }).optional(),
+  deal: dealInput.pick({ title: true, amount: true, stageId: true, expectedClose: true }).optional(),
+});
+
+export const conversionInput = conversionDetails.extend({
   accountId: inputs.id('Customer'),
   contactId: inputs.id('Contact'),
   dealId: inputs.id('Deal').nullish(),
 });
+
+/** The app asks for a reason. The server takes a disqualified lead without one, as from an import. */
+export const disqualificationInput = z.object({ reason: inputs.requiredText('Reason', 500) });

@@ -3,11 +3,13 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 const EXTENSION = /\s*(?:ext\.?|x|#|,|;).*$/i;
 const SIGNIFICANT_DIGITS = 9;
 
-function phoneDigits(phone: string) {
+function parseInternational(phone: string) {
   const international = phone.replace(/^\s*00/, '+');
-  const parsed = international.includes('+') ? parsePhoneNumberFromString(international) : undefined;
-  return (parsed?.number ?? phone.replace(EXTENSION, '')).replace(/\D/g, '');
+  return international.includes('+') ? parsePhoneNumberFromString(international) : undefined;
 }
+
+const phoneDigits = (phone: string) =>
+  (parseInternational(phone)?.number ?? phone.replace(EXTENSION, '')).replace(/\D/g, '');
 
 /** What two phone numbers must share to count as the same, with or without a country code. */
 export function phoneKey(phone: string | null) {
@@ -17,3 +19,11 @@ export function phoneKey(phone: string | null) {
 
 /** A phone number as a `search` column holds it. */
 export const phoneSearchText = (phone: string | null) => phone && phoneDigits(phone);
+
+/** The digits to look for. A whole number loses its country code and trunk prefix, as it may be stored with either. */
+export function phoneSearchTerm(typed: string) {
+  const parsed = parseInternational(typed);
+  if (parsed?.isPossible()) return parsed.nationalNumber;
+  const digits = parsed?.number.slice(1) ?? typed.replace(/\D/g, '');
+  return digits.length > 4 ? digits.replace(/^0{1,2}/, '') : digits;
+}

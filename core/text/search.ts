@@ -1,3 +1,5 @@
+import { phoneSearchTerm } from './phone';
+
 // Letters that Unicode does not split into a base and an accent.
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
 
@@ -29,8 +31,7 @@ export function searchTerms(typed: string): string[][] {
   const folded = fold(typed);
   const digits = folded.replace(/\D/g, '');
   const isPhoneNumber = /^[\d\s+()./-]+$/.test(folded) && digits.length >= 3;
-  // A trunk prefix or 00 is not part of the stored number.
-  if (isPhoneNumber) return [[folded, digits.length > 4 ? digits.replace(/^0{1,2}/, '') : digits]];
+  if (isPhoneNumber) return [[folded, phoneSearchTerm(folded)]];
   return folded
     .split(' ')
     .filter(Boolean)

@@ -16,8 +16,11 @@ export type Routes = {
   // Leads and contact
   Lead: Existing;
   LeadForm: NewOrExisting;
+  ConvertLead: Existing;
+  PhoneContacts: undefined;
   Search: undefined;
   Templates: undefined;
+  TemplateForm: NewOrExisting;
 
   // Customers
   Customer: Existing;

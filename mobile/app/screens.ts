@@ -3,8 +3,14 @@ import { MenuScreen } from '../components/menu/MenuScreen';
 import type { Routes, ScreenProps, TabName } from './routes';
 
 // Leads and contact
+import { TemplateFormScreen } from '../components/contact/TemplateFormScreen';
+import { TemplatesScreen } from '../components/contact/TemplatesScreen';
+import { ConvertLeadScreen } from '../components/leads/ConvertLeadScreen';
 import { LeadFormScreen } from '../components/leads/LeadFormScreen';
 import { LeadListScreen } from '../components/leads/LeadListScreen';
+import { LeadScreen } from '../components/leads/LeadScreen';
+import { PhoneContactsScreen } from '../components/leads/PhoneContactsScreen';
+import { SearchScreen } from '../components/search/SearchScreen';
 
 // Customers
 import { CustomFieldsScreen } from '../components/customFields/CustomFieldsScreen';
@@ -83,7 +89,13 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   Menu: ['menu', MenuScreen],
 
   // Leads and contact
+  Lead: ['leads/:id', LeadScreen],
   LeadForm: ['lead-form', LeadFormScreen],
+  ConvertLead: ['leads/:id/convert', ConvertLeadScreen],
+  PhoneContacts: ['phone-contacts', PhoneContactsScreen],
+  Search: ['search', SearchScreen],
+  Templates: ['templates', TemplatesScreen],
+  TemplateForm: ['template-form', TemplateFormScreen],
 
   // Customers
   Customer: ['customers/:id', CustomerScreen],

@@ -1,70 +1,74 @@
 import { useNavigation } from '@react-navigation/native';
-import { countLeads, listLeads } from '@sales-crm/core/leads/queries';
-import { leadStatuses, type LeadStatus } from '@sales-crm/core/leads/schema';
+import { countLeads, hasLeads, listLeads } from '@sales-crm/core/leads/queries';
 import { useState } from 'react';
 import { dotted, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useFilters } from '../../store/filters';
 import { usePagedQuery, useQuery } from '../../store/hooks';
 import { AddButton, Button } from '../common/Button';
-import { RowCard } from '../common/Card';
-import { ChipRow, ChoiceChips } from '../common/Chips';
-import { EmptyState, NoMatches } from '../common/EmptyState';
+import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';
-import { Pill, type PillTone } from '../common/Pill';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
+import { useNow } from '../tasks/useNow';
+import { LeadFilters, type Filters } from './LeadFilters';
+import { LeadRow } from './LeadRow';
+import { SelectionBar } from './SelectionBar';
+import { toggled } from './SelectMark';
 
-const TONES: Record<LeadStatus, PillTone> = {
-  new: 'blue',
-  contacted: 'violet',
-  qualified: 'green',
-  disqualified: 'grey',
-  converted: 'grey',
-};
-const DEFAULTS = { status: null as LeadStatus | null };
-const statusOptions = [
-  { value: null, label: t('common.all') },
-  ...leadStatuses.map((value) => ({ value, label: t(`leads.statuses.${value}`) })),
-];
+const UNFILTERED = { status: null, ownerId: null, source: null, flag: null };
+const DEFAULTS: Filters = { ...UNFILTERED, status: 'open', sort: 'newest' };
+
+function NoLeads({ onClear }: { onClear: (() => void) | undefined }) {
+  const navigation = useNavigation();
+  const hasAny = useQuery(hasLeads, {});
+  if (hasAny === undefined) return null;
+  return hasAny ? (
+    <EmptyState icon="search" title={t('common.noMatches')} hint={t('common.noMatchesHint')}>
+      {onClear && <Button label={t('leads.showAll')} kind="outline" onPress={onClear} />}
+    </EmptyState>
+  ) : (
+    <EmptyState icon="user-plus" title={t('leads.empty')}>
+      <Button label={t('leads.add')} onPress={() => navigation.navigate('LeadForm')} />
+      <Button label={t('leads.phoneContacts.title')} kind="link" onPress={() => navigation.navigate('PhoneContacts')} />
+    </EmptyState>
+  );
+}
 
 export function LeadListScreen() {
   const navigation = useNavigation();
+  const now = useNow();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useFilters('leads', DEFAULTS);
-  const list = usePagedQuery(listLeads, { ...filters, search });
-  const count = useQuery(countLeads, { ...filters, search });
-  const add = () => navigation.navigate('LeadForm');
+  const [selection, setSelection] = useState<string[] | null>(null);
+  const { sort, ...narrowing } = filters;
+  const list = usePagedQuery(listLeads, { ...narrowing, search, sort });
+  const count = useQuery(countLeads, { ...narrowing, search });
+  const isFiltered = Object.values(narrowing).some(Boolean);
   return (
     <TabPage
       title={dotted(t('leads.title'), count !== undefined && formatNumber(count))}
       control={<SearchBox hint={t('leads.searchHint')} onSearch={setSearch} />}
     >
-      <ChipRow>
-        <ChoiceChips options={statusOptions} value={filters.status} onChange={(status) => setFilters({ status })} />
-      </ChipRow>
+      <LeadFilters filters={filters} onChange={setFilters} onSelect={() => setSelection(selection ? null : [])} />
       <PagedList
         list={list}
-        empty={
-          search || filters.status ? (
-            <NoMatches />
-          ) : (
-            <EmptyState icon="user-plus" title={t('leads.empty')}>
-              <Button label={t('leads.add')} onPress={add} />
-            </EmptyState>
-          )
-        }
-        renderRow={({ id, company, contactName, source, status }) => (
-          <RowCard
-            title={company}
-            subtitle={dotted(contactName, t(`leads.sources.${source}`))}
-            recordId={id}
-            badge={<Pill label={t(`leads.statuses.${status}`)} tone={TONES[status]} />}
-            onPress={() => navigation.navigate('LeadForm', { id })}
+        empty={<NoLeads onClear={isFiltered ? () => setFilters(UNFILTERED) : undefined} />}
+        renderRow={(lead) => (
+          <LeadRow
+            lead={lead}
+            now={now}
+            isSelected={selection?.includes(lead.id)}
+            onPress={() => navigation.navigate('Lead', { id: lead.id })}
+            onToggle={() => setSelection((ids) => toggled(ids ?? [], lead.id))}
           />
         )}
       />
-      <AddButton label={t('leads.newTitle')} onPress={add} />
+      {selection ? (
+        <SelectionBar ids={selection} onDone={() => setSelection(null)} />
+      ) : (
+        <AddButton label={t('leads.newTitle')} onPress={() => navigation.navigate('LeadForm')} />
+      )}
     </TabPage>
   );
 }

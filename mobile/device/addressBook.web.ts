@@ -1,0 +1,3 @@
+import type { AddressBook } from './addressBook';
+
+export const readAddressBook = async (): Promise<AddressBook> => ({ access: 'unavailable' });
