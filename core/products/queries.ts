@@ -19,7 +19,7 @@ function matchingProducts({ db, org }: Reading, { search, active }: ProductFilte
 export async function listProducts(reading: Reading, filter: ProductFilter, { limit, offset }: Page) {
   const stored = await matchingProducts(reading, filter)
     .select(['id', 'name', 'sku', 'unitPrice', 'active'])
-    .orderBy('nameKey')
+    .orderBy('search')
     .limit(limit)
     .offset(offset)
     .execute();

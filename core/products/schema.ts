@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as inputs from '../changes/inputs';
 import { column, defineTable, derived } from '../database/columns';
-import { fold, nameKey, searchText } from '../text/search';
+import { fold, searchText } from '../text/search';
 
 export const products = defineTable(
   {
@@ -10,10 +10,9 @@ export const products = defineTable(
     unitPrice: column.text('0'),
     active: column.bool(true),
     skuKey: derived(column.text()),
-    nameKey: derived(column.text()),
     search: derived(column.text()),
   },
-  ({ name, sku }) => ({ skuKey: fold(sku), nameKey: nameKey(name), search: searchText(name, sku) }),
+  ({ name, sku }) => ({ skuKey: fold(sku), search: searchText(name, sku) }),
 );
 
 export const productInput = z.strictObject({

@@ -1,7 +1,11 @@
 import Big from 'big.js';
+import type { Row } from '../database/tables';
+import { approvalCause } from './approval';
 import { lineFields, lineValuesInput, type LineEdit } from './input';
 import type { QuoteLine } from './schema';
 import { lineAmounts, totalsOf } from './totals';
+
+type Policy = Pick<Row<'organisations'>, 'currency' | 'discountApprovalPct'>;
 
 export type LineField = (typeof lineFields)[number];
 
@@ -10,7 +14,7 @@ export type TypedLine = Partial<Record<LineField, string>>;
 export type TypedLines = Record<string, TypedLine | undefined>;
 
 /** Parts what was typed into the values that can be saved and the reasons why the others cannot. */
-export function readTypedLine(typed: TypedLine = {}) {
+function readTypedLine(typed: TypedLine = {}) {
   const values: TypedLine = {};
   const problems: TypedLine = {};
   for (const field of lineFields) {
@@ -23,23 +27,46 @@ export function readTypedLine(typed: TypedLine = {}) {
   return { values, problems };
 }
 
-/** A draft as it will be once what was typed is saved. A value that cannot be saved leaves the stored one standing. */
-export function previewDraft(
-  stored: readonly QuoteLine[],
-  typed: TypedLines,
-  listPrices: Record<string, string>,
-  taxRatePct: string,
-  currency: string,
+function previewLine(
+  saved: QuoteLine,
+  typed: TypedLine | undefined,
+  listPrice: string,
+  { currency, discountApprovalPct }: Policy,
 ) {
-  const rows = stored.map((saved) => {
-    const { values, problems } = readTypedLine(typed[saved.id]);
-    const line = { ...saved, ...values, listPrice: listPrices[saved.productId] ?? saved.listPrice };
-    return { id: saved.id, line, shown: { ...line, ...typed[saved.id] }, problems, ...lineAmounts(line, currency) };
-  });
-  return { rows, totals: totalsOf(rows, taxRatePct, currency) };
+  const { values, problems } = readTypedLine(typed);
+  const line = { ...saved, ...values, listPrice };
+  const needsApproval = approvalCause(line, discountApprovalPct) !== null;
+  return {
+    id: saved.id,
+    line,
+    typed,
+    shown: { ...line, ...typed },
+    problems,
+    needsApproval,
+    ...lineAmounts(line, currency),
+  };
 }
 
-export type PreviewRow = ReturnType<typeof previewDraft>['rows'][number];
+export type PreviewRow = ReturnType<typeof previewLine>;
+
+/**
+ * Makes the function that shows a draft as it will be once what was typed is saved. A value that cannot be saved leaves
+ * the stored one standing. A row that did not change is not worked out again, and keeps its identity.
+ */
+export function draftPreviewer(policy: Policy) {
+  const known = new WeakMap<QuoteLine, PreviewRow>();
+  return ({ lines, taxRatePct }: Row<'quotes'>, typed: TypedLines, listPrices: Record<string, string> = {}) => {
+    const rows = lines.map((saved) => {
+      const listPrice = listPrices[saved.productId] ?? saved.listPrice;
+      const last = known.get(saved);
+      if (last && last.typed === typed[saved.id] && last.line.listPrice === listPrice) return last;
+      const row = previewLine(saved, typed[saved.id], listPrice, policy);
+      known.set(saved, row);
+      return row;
+    });
+    return { rows, totals: totalsOf(rows, taxRatePct, policy.currency) };
+  };
+}
 
 /** The edits that save whatever is valid. */
 export const editsOf = (typed: TypedLines): LineEdit[] =>

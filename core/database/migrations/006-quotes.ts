@@ -10,12 +10,12 @@ export async function createQuotes(db: Migrating) {
       unitPrice: 'text not null',
       active: 'integer not null',
       skuKey: 'text not null',
-      nameKey: 'text not null',
       search: 'text not null',
     },
     [
       ['orgId', 'skuKey'],
-      ['orgId', 'nameKey'],
+      // Holds all that a search tests, so that only the rows it finds are read.
+      ['orgId', 'search', 'active', 'deletedAt'],
     ],
   );
   await createSyncedTable(
@@ -51,7 +51,13 @@ export async function createQuotes(db: Migrating) {
       total: 'bigint not null',
       search: 'text not null',
     },
-    [['accountId'], ['dealId'], ['ownerId', 'status'], ['orgId', 'createdAt'], ['orgId', 'status', 'createdAt']],
+    [
+      ['accountId'],
+      ['dealId'],
+      ['ownerId', 'status'],
+      ['orgId', 'createdAt', 'number', 'deletedAt', 'ownerId', 'accountId', 'kind', 'search'],
+      ['orgId', 'status', 'createdAt'],
+    ],
   );
   await createSyncedTable(
     db,

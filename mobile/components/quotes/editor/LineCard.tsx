@@ -61,7 +61,7 @@ interface Props {
   onMenu(lineId: string): void;
 }
 
-function LineCardOf({ row, draft, lastPaid, isDescribing, onDescribe, onMenu }: Props) {
+export const LineCard = memo(function LineCard({ row, draft, lastPaid, isDescribing, onDescribe, onMenu }: Props) {
   const { currency } = useViewer().org;
   const { id, line, shown, problems } = row;
   const places = minorDigits(currency);
@@ -144,10 +144,4 @@ function LineCardOf({ row, draft, lastPaid, isDescribing, onDescribe, onMenu }: 
       <ApprovalFlag line={line} />
     </View>
   );
-}
-
-/** Every keystroke makes all rows anew, so they are compared by what they show. */
-const showsTheSame = (a: Props, b: Props) =>
-  a.lastPaid === b.lastPaid && a.isDescribing === b.isDescribing && JSON.stringify(a.row) === JSON.stringify(b.row);
-
-export const LineCard = memo(LineCardOf, showsTheSame);
+});

@@ -1,10 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Row } from '@sales-crm/core/database/tables';
 import { listPricesOf } from '@sales-crm/core/products/queries';
-import { linesOverLimit } from '@sales-crm/core/quotes/approval';
-import { previewDraft } from '@sales-crm/core/quotes/typedLines';
+import { draftPreviewer } from '@sales-crm/core/quotes/typedLines';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { t } from '../../../i18n/i18n';
 import { useQuery, useViewer } from '../../../store/hooks';
@@ -58,11 +57,11 @@ export function QuoteEditor({ stored }: { stored: Row<'quotes'> }) {
   const listPrices = useQuery(listPricesOf, { ids: productIds });
   const lastPaid = useLastPaid(quote.accountId);
 
-  const { rows, totals } = previewDraft(quote.lines, typed, listPrices ?? {}, quote.taxRatePct, org.currency);
-  const lines = rows.map(({ line }) => line);
+  const preview = useMemo(() => draftPreviewer(org), [org]);
+  const { rows, totals } = preview(quote, typed, listPrices);
   const lineIds = rows.map(({ id }) => id);
-  const menuLine = lines.find(({ id }) => id === menuLineId);
-  const needsApproval = linesOverLimit(lines, org.discountApprovalPct).length > 0;
+  const menuLine = rows.find(({ id }) => id === menuLineId)?.line;
+  const needsApproval = rows.some((row) => row.needsApproval);
   const [problem] = rows.flatMap(({ line, problems }) =>
     Object.values(problems).map((reason) => t('quotes.fixLine', { name: line.name, problem: reason })),
   );
