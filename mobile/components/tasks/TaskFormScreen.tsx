@@ -6,8 +6,10 @@ import { startOfHour } from 'date-fns/startOfHour';
 import type { Routes, ScreenProps } from '../../app/routes';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { inBackground } from '../../store/background';
 import { removeWithUndo, restore, save } from '../../store/edits';
 import { useRecord, useViewer } from '../../store/hooks';
+import { allowAlerts, usePermissions } from '../../store/permissions';
 import { Button, IconButton } from '../common/Button';
 import { Callout } from '../common/Card';
 import { DateField } from '../common/fields/DateField';
@@ -43,6 +45,11 @@ function TaskForm({ task, preset = {} }: { task?: Task; preset: Routes['TaskForm
   const defaults = { type, userId, relatedType, relatedId, dueAt: comingHour(), remindMin: USUAL_REMINDER_MIN };
   const { form, id, saveThen } = useRecordForm('activities', taskInput, task, defaults);
   const giver = task && task.createdBy !== task.userId && users.get(task.createdBy);
+  const mayAsk = usePermissions()?.alerts === 'askable';
+  function leave() {
+    if (mayAsk && form.getValues('remindMin') !== null) void inBackground(allowAlerts);
+    goBack();
+  }
   async function remove() {
     await removeWithUndo('activities', [id], t('tasks.deleted'));
     goBack();
@@ -66,7 +73,7 @@ function TaskForm({ task, preset = {} }: { task?: Task; preset: Routes['TaskForm
       recordId={task?.id}
       actions={task && !task.deletedAt && <IconButton label={t('common.delete')} icon="trash-2" onPress={remove} />}
       form={form}
-      onSubmit={saveThen(goBack)}
+      onSubmit={saveThen(leave)}
       footer={task && <Button kind="outline" {...action} />}
     >
       {task && <LinkedRecord task={task} />}
