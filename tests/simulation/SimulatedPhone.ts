@@ -70,7 +70,7 @@ export class SimulatedPhone {
       return true;
     } catch (error) {
       this.storage.statementsLeft = Infinity;
-      if (error instanceof PowerCut) await this.world.count('restart in mid-sync', this.restart());
+      if ([error, error.cause].some((cause) => cause instanceof PowerCut)) await this.world.count('restart in mid-sync', this.restart());
       else if (error.code === 'deactivated') await this.world.count('wipe', this.store.wipe({ keepOutbox: true }));
       else if (!(error instanceof ApiError && error.status === 0)) throw error;
       return false;

@@ -33,6 +33,7 @@ export function entitlementOf(tables, userId) {
     templates: everyone,
     customFields: everyone,
     products: everyone,
+    logos: everyone,
     targets: (row) => answersFor(row.userId),
     leads: (row) => answersFor(row.ownerId),
     accounts: (row) => answersFor(row.ownerId),
