@@ -1,6 +1,7 @@
 import { childrenOf, guestsOf, hostAccountOf, inheritedReaders } from '@sales-crm/core/changes/access';
 import type { Change, Write } from '@sales-crm/core/changes/Change';
-import { guestTables, holdersOf, parentOf } from '@sales-crm/core/changes/filing';
+import { filing, guestTables, holdersOf, parentOf } from '@sales-crm/core/changes/filing';
+import { notFound } from '@sales-crm/core/changes/refusal';
 import { runPrepared } from '@sales-crm/core/database/prepared';
 import type { AnyRow, TableName } from '@sales-crm/core/database/tables';
 import { sql } from 'kysely';
@@ -74,6 +75,13 @@ class ReaderLedger {
     return [...new Set([...(await inheritedReaders(this.change, table, row)), ...(this.guests.get(host ?? '') ?? [])])];
   }
 
+  /** Activities and history name their record by id, so a lead with a customer's id would stand in for that customer. */
+  async requireFreeId({ table, row }: Entry) {
+    if (!filing[table].holders) return;
+    const build = () => this.db.selectFrom('readers').select('stamp').where('recordId', '=', row.id);
+    if ((await runPrepared(this.db, 'id in use', build, [row.id])).length > 0) throw notFound('record');
+  }
+
   async add({ table, row }: Entry, readers: string[], stamp = this.nextStamp()) {
     for (const userId of readers) {
       const values = { recordId: row.id, tableName: table, userId, orgId: row.orgId, stamp };
@@ -123,6 +131,7 @@ export async function stampReaders(db: ServerDatabase, change: Change, nextStamp
   const published: Published[] = [];
   for (const [key, { table, before, after: row }] of change.writes) {
     const entry = { table, row };
+    if (!before) await ledger.requireFreeId(entry);
     const isUnsettled = unsettled.delete(key);
     const readers = !before
       ? await ledger.add(entry, await ledger.readersOf(entry))
