@@ -115,7 +115,7 @@ test('a first sync shows its progress, lets work start, and resumes after a relo
   const app = await phoneOf();
   await app.page
     .context()
-    .route('**/sync*', (route) =>
+    .route(`${app.address}/sync*`, (route) =>
       route.request().url().includes('since=')
         ? route.abort()
         : route.continue({ url: `${app.address}/sync?limit=50` }),
@@ -125,7 +125,7 @@ test('a first sync shows its progress, lets work start, and resumes after a relo
   await app.page.reload();
   await app.sees('Loading your records. You can already work.');
   await app.shot('sync-loading');
-  await app.page.context().unroute('**/sync*');
+  await app.page.context().unrouteAll();
   await app.tap('Sync now');
   await app.sees(/^Last synced/);
 });
@@ -148,9 +148,9 @@ test('a second tab is told, and can take over', async ({ firm, phoneOf }) => {
   await saveLead(first, 'Orchard Supply');
   const second = new Phone(await first.page.context().newPage(), first.address);
   await second.open('leads');
-  await second.sees('Open in another tab');
+  await second.sees('Already open in another tab');
   await second.shot('sync-second-tab');
   await second.tap('Use it here');
   await second.sees('Orchard Supply', '1 waiting');
-  await first.sees('Open in another tab');
+  await first.sees('Already open in another tab');
 });

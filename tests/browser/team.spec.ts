@@ -6,8 +6,8 @@ const CODE = /^\w{4}-\w{4}-\w{4}$/;
 test('an admin creates an organisation, sets its rates and invites a manager, who joins', async ({ phoneOf }) => {
   const domain = `${crypto.randomUUID()}.example`;
   const admin = await phoneOf(undefined, { permissions: ['clipboard-read', 'clipboard-write'] });
-  await admin.shot('team-sign-in');
   await admin.tap('Create an organisation');
+  await admin.shot('team-register');
   await admin.fill({ 'Organisation name': 'Quay Marine', 'E-mail': `admin@${domain}`, Password: PASSWORD });
   await admin.tap('Create organisation');
   await admin.tap('Menu');

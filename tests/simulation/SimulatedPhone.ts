@@ -6,8 +6,6 @@ import { LocalStore } from '../../mobile/data/LocalStore';
 import { openPhoneDatabase } from '../../mobile/data/phoneTables';
 import { connectSqlite } from '../../server/database/sqlite';
 
-class PowerCut extends Error {}
-
 /** A phone's database, whose power can be cut at any statement. One serves many histories, since opening is slow. */
 export async function openStorage() {
   const sqlite = connectSqlite(':memory:');
@@ -16,7 +14,7 @@ export async function openStorage() {
     close: sqlite.close,
     query(sql, parameters) {
       if (storage.statementsLeft-- > 0 || sql === 'rollback') return sqlite.query(sql, parameters);
-      throw new PowerCut();
+      throw new Error('Power cut');
     },
   });
   return storage;
@@ -69,8 +67,9 @@ export class SimulatedPhone {
       await (isHostile && dice.percent(15) ? pullChanges : exchange)(this.store, this.api);
       return true;
     } catch (error) {
+      const lostPower = this.storage.statementsLeft < 0;
       this.storage.statementsLeft = Infinity;
-      if ([error, error.cause].some((cause) => cause instanceof PowerCut)) await this.world.count('restart in mid-sync', this.restart());
+      if (lostPower) await this.world.count('restart in mid-sync', this.restart());
       else if (error.code === 'deactivated') await this.world.count('wipe', this.store.wipe({ keepOutbox: true }));
       else if (!(error instanceof ApiError && error.status === 0)) throw error;
       return false;

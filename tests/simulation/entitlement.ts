@@ -5,12 +5,12 @@ import { tableNames } from '@sales-crm/core/database/tables';
  * so the two can only agree by both being right.
  */
 
-/** Every synced table's stored rows, as `{table: Map(id → row)}`. */
+/** Every synced table's stored rows, as `{table: Map(id → row)}`. A user's last sync time travels outside sync. */
 export async function readTables(db, orgId) {
   const tables = {};
   for (const table of tableNames) {
     const rows = await db.selectFrom(table).selectAll().where('orgId', '=', orgId).execute();
-    tables[table] = new Map(rows.map((row) => [row.id, row]));
+    tables[table] = new Map(rows.map((row) => [row.id, { ...row, lastSyncAt: undefined }]));
   }
   return tables;
 }

@@ -22,7 +22,7 @@ export const auth = {
   resetCode: 'Reset code',
   resetHint: 'Ask your admin for one',
   newPassword: 'New password',
-  otherTab: 'Open in another tab',
+  otherTab: 'Already open in another tab',
   otherTabHint: 'Sales CRM works in one tab at a time. Everything saved there comes along.',
   useHere: 'Use it here',
 } as const;
