@@ -5,6 +5,9 @@ import { ContactSheets } from '../components/contact/ContactSheets';
 import { Tracking } from '../components/location/Tracking';
 import { Alerts } from '../components/notifications/Alerts';
 
+// Deals
+import { BoardPreloader } from '../components/deals/DealBoard';
+
 /** What runs beside the screens for as long as someone is signed in. */
 export function Companions() {
   return (
@@ -15,6 +18,9 @@ export function Companions() {
       {/* Reminders, notifications and location */}
       <Alerts />
       <Tracking />
+
+      {/* Deals */}
+      <BoardPreloader />
     </>
   );
 }

@@ -93,6 +93,7 @@ function DealPage({ deal }: { deal: Row<'deals'> }) {
       <RecordTimeline
         relatedType="deal"
         relatedId={id}
+        readOnly={!mayEdit}
         header={<DealOverview deal={deal} mayEdit={mayEdit} onMove={onMove} />}
       />
       {sheet}

@@ -43,7 +43,7 @@ export function PipelineFilters({ view, setView, setSearch }: PipelineFilter) {
         </View>
       )}
       <View className="flex-row items-center pr-2">
-        <View className="flex-1">
+        <View className="mr-1 flex-1 border-r border-line">
           <ChipRow>
             {view.isList && (
               <MenuChip

@@ -1,6 +1,6 @@
 import { stageHistory } from '@sales-crm/core/deals/dealDetails';
 import { View } from 'react-native';
-import { dotted, formatDayAndTime } from '../../../i18n/format';
+import { dotted, formatDay } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { useQuery, useViewer } from '../../../store/hooks';
 import { Pill } from '../../common/Pill';
@@ -25,7 +25,7 @@ export function StageHistory({ dealId }: { dealId: string }) {
             key={id}
             icon={index > 0 && stage.kind === 'open' ? 'check' : STAGE_ICONS[stage.kind]}
             title={stage.deletedAt ? t('deals.removedStage', { name: stage.name }) : stage.name}
-            caption={dotted(formatDayAndTime(at), users.get(userId)?.name)}
+            caption={dotted(formatDay(at), users.get(userId)?.name)}
             badge={days === null ? undefined : <TimeInStage days={days} isCurrent={index === 0} />}
             isLast={index === entries.length - 1}
           />
