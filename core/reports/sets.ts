@@ -1,6 +1,7 @@
 import { contactTypes } from '../activities/schema';
 import { openCaseStatuses } from '../cases/schema';
 import type { Reading } from '../database/reading';
+import { stagesOfKind } from '../deals/stageMoves';
 import { peopleIn, rangeOf, type Lens } from './lens';
 
 /** The sets of records that reports count. A figure and the list behind it start from the same one, so they agree. */
@@ -38,15 +39,25 @@ export const wonOrClosing = (reading: Reading, lens: Lens) =>
     .selectFrom('deals')
     .where('deals.id', 'in', wonDeals(reading, lens).select('id').unionAll(dealsClosing(reading, lens).select('id')));
 
-/** Moves out of a stage within the period. */
+/** Moves out of an open stage within the period. */
 export function stageExits(reading: Reading, lens: Lens) {
   const { start, end } = rangeOf(reading, lens);
-  return dealsOf(reading, lens)
-    .where('deals.stageEnteredAt', '>=', start)
-    .innerJoin('stageChanges', 'stageChanges.dealId', 'deals.id')
-    .where('stageChanges.at', '>=', start)
-    .where('stageChanges.at', '<', end)
-    .where('stageChanges.fromStageId', 'is not', null);
+  return (
+    reading.db
+      .selectFrom('stageChanges')
+      // A cross join makes SQLite start from the period's moves rather than from every deal.
+      .crossJoin('deals')
+      .whereRef('deals.id', '=', 'stageChanges.dealId')
+      .where(
+        'fromStageId',
+        'in',
+        stagesOfKind(reading, 'open').map(({ id }) => id),
+      )
+      .where('stageChanges.at', '>=', start)
+      .where('stageChanges.at', '<', end)
+      .where('deals.ownerId', 'in', peopleIn(reading, lens.scope))
+      .where('deals.deletedAt', 'is', null)
+  );
 }
 
 const activitiesOf = (reading: Reading, { scope }: Lens) =>

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Reading } from '../database/reading';
+import { sumMinorUnits, type Reading } from '../database/reading';
 import { isAtRisk } from '../deals/risk';
 import { roundMoney, sumAmounts } from '../money/amounts';
 import { targetsBetween } from '../targets/queries';
@@ -12,16 +12,20 @@ import { openCases, openDeals, overdueTasks, untouchedLeads, wonDeals } from './
 export async function teamReview(reading: Reading, lens: Lens) {
   const { currency } = reading.org;
   const userIds = peopleIn(reading, lens.scope);
+  const risky = isAtRisk(reading);
   const open = await openDeals(reading, lens)
+    .select(['ownerId', 'stageId', rowCount, dealUnits])
     .select([
-      'ownerId',
-      'stageId',
-      sql<number>`case when ${isAtRisk(reading)} then 1 else 0 end`.as('isRisky'),
-      rowCount,
-      dealUnits,
+      sql<number>`count(case when ${risky} then 1 end)`.as('riskyCount'),
+      sumMinorUnits(sql`case when ${risky} then amount end`).as('riskyUnits'),
     ])
-    .groupBy(['ownerId', 'stageId', 'isRisky'])
+    .groupBy(['ownerId', 'stageId'])
     .execute();
+  const atRiskIn = (groups: typeof open) =>
+    totalOf(
+      reading,
+      groups.map(({ riskyCount, riskyUnits }) => ({ count: riskyCount, units: riskyUnits })),
+    );
   const won = await wonDeals(reading, lens).select(['ownerId', rowCount, dealUnits]).groupBy('ownerId').execute();
   const contacts = await contactsByUser(reading, lens);
   const targets = await targetsBetween(reading, { userIds, ...rangeOf(reading, lens) });
@@ -40,10 +44,7 @@ export async function teamReview(reading: Reading, lens: Lens) {
         target: targets[id] ?? roundMoney(0, currency),
         open: totalOf(reading, hers).amount,
         weighted: weightOf(reading, hers),
-        atRisk: totalOf(
-          reading,
-          hers.filter(({ isRisky }) => isRisky),
-        ).count,
+        atRisk: atRiskIn(hers).count,
         activities: contacts.get(id) ?? 0,
       };
     });
@@ -51,10 +52,7 @@ export async function teamReview(reading: Reading, lens: Lens) {
     pipeline: pipelineOf(reading, open),
     won: totalOf(reading, won).amount,
     target: sumAmounts(Object.values(targets), currency),
-    atRisk: totalOf(
-      reading,
-      open.filter(({ isRisky }) => isRisky),
-    ),
+    atRisk: atRiskIn(open),
     people,
   };
 }

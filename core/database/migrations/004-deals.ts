@@ -1,5 +1,7 @@
 import { createSyncedTable, type Migrating } from '../ddl';
 
+const riskColumns = ['stageEnteredAt', 'lastContactAt', 'nextStepAt', 'closeDatePushes'];
+
 export async function createDeals(db: Migrating) {
   await createSyncedTable(
     db,
@@ -39,7 +41,8 @@ export async function createDeals(db: Migrating) {
     },
     [
       ['accountId'],
-      ['ownerId', 'closedAt'],
+      // Holds all that the reports add up, so they never read the deals themselves.
+      ['ownerId', 'closedAt', 'stageId', 'deletedAt', 'amount', 'expectedClose', 'lostReason', ...riskColumns],
       // Orders a column of the board, and adds it up without reading the deals themselves.
       ['stageId', 'closedAt', 'expectedClose', 'deletedAt', 'ownerId', 'amount'],
     ],

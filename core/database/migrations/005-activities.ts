@@ -27,7 +27,7 @@ export async function createActivities(db: Migrating) {
     [
       ['relatedId', 'done', 'doneAt'],
       ['accountId', 'done', 'doneAt', 'deletedAt'],
-      ['userId', 'done', 'doneAt'],
+      ['userId', 'done', 'doneAt', 'type', 'deletedAt'],
       ['userId', 'done', 'dueAt'],
     ],
   );
