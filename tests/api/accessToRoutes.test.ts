@@ -53,6 +53,7 @@ const ROUTES = {
   'POST /notifications/acknowledge': ['200 200 200 200 200 200 401 401', () => ['/notifications/acknowledge', { ids: [randomUUID()] }]],
   'POST /location-pings':            ['200 403 403 403 403 403 401 401', () => ['/location-pings', { lat: LATITUDE, lng: -1.5 }]],
   'GET /presence':                   ['200 200 200 200 200 200 401 401'],
+  'POST /duplicates':                ['200 200 200 200 200 200 401 401', () => ['/duplicates', { email: 'buyer@customer.example' }]],
   'GET /reports':                    ['200 403 200 403 200 403 401 401', () => [`/reports?scope=user:${rep.id}`]],
   'GET /exports/{list}':             ['200 200 200 200 200 200 401 401', ...exportLists.map((list) => () => [`/exports/${list}`])],
   'POST /imports':                   ['403 403 403 403 200 200 401 401', () => ['/imports?kind=products', Buffer.from('Name,SKU,Price\nSaw,S,1\n')]],

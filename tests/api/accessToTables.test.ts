@@ -36,7 +36,11 @@ const TABLES = {
 
 async function everything() {
   const { rows } = await admin.sync();
-  return { ...rows, users: rows.users.map(({ lastSyncAt: _, ...user }) => user) };
+  return Object.fromEntries(
+    Object.values(rows)
+      .flat()
+      .map(({ lastSyncAt: _, ...row }) => [row.id, row]),
+  );
 }
 
 /** Sends items that must all be refused, without changing or revealing anything. */
