@@ -5,6 +5,7 @@ import { createFirm, type Firm } from './firm';
 import { seedProducts } from './products';
 import { seedQuotes } from './quotes';
 import { seedTargets } from './targets';
+import { seedTeam } from './team';
 
 /** In order: each may build on the records of those before it. */
 const seeders: ((firm: Firm) => Promise<void>)[] = [
@@ -26,6 +27,8 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
 
   // targets
   seedTargets,
+
+  seedTeam,
 ];
 
 /** Fills a server with a made-up firm, through the same API as the app. */

@@ -80,6 +80,7 @@ withStandIn(
 test('check 9: offline sync', async ({ firm, phoneOf }) => {
   const { id } = await firm.rep.save('accounts', { name: 'Acme Tools', phone: '0113 496 0000' });
   const app = await phoneOf(firm.rep);
+  await app.sync();
   await app.goOffline();
   await app.open(`customer-form?id=${id}`);
   await app.fill({ Phone: '0113 496 0999' });
