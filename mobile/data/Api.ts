@@ -74,7 +74,7 @@ export class Api {
     try {
       return await this.send(request);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.status !== 401) throw error;
+      if (!(error instanceof ApiError) || error.status !== 401 || error.code === 'deactivated') throw error;
       // Calls that fail together share one refresh.
       if (this.session === used) await (this.renewing ?? this.renew(() => this.refresh()));
       return this.send(request);

@@ -165,6 +165,13 @@ test('calls that meet a 401 together share one refresh', async () => {
   expect(server.calls.filter((url) => url === '/auth/refresh')).toHaveLength(1);
 });
 
+test('a phone hears that its user is deactivated even when its refresh token is gone', async () => {
+  const { admin, rep } = await server.firm();
+  await rep.call('POST', '/auth/logout', { refreshToken: rep.session.refreshToken });
+  await admin.save('users', { active: false }, rep.id);
+  await expect(apiOf(rep).request({ url: '/sync' })).rejects.toMatchObject({ code: 'deactivated' });
+});
+
 test('a phone whose schema was upgraded loads everything again and keeps its outbox', async () => {
   const { rep, colleague, manager } = await server.firm();
   const [kept, lost] = [await rep.save('leads', { company: 'Kept' }), await rep.save('leads', { company: 'Lost' })];
