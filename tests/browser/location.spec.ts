@@ -44,7 +44,9 @@ test('with no customer within 300 m she picks one and saves its position', async
   await app.field('Save this position as the customer’s').click();
   await app.shot('check-in-picked');
   await app.tap('Check in');
-  await expect.poll(() => rep.all('activities')).toMatchObject([{ relatedId: id, accuracyM: 150 }]);
+  await expect
+    .poll(() => rep.all('activities'))
+    .toMatchObject([{ relatedId: id, accuracyM: 150, title: 'Checked in · Poor accuracy' }]);
   await expect.poll(async () => (await rep.all('accounts')).find((account) => account.id === id)?.lat).toBe(53.8);
 });
 
@@ -62,6 +64,9 @@ test('sharing needs her consent, reaches her manager and stops with the switch',
   expect(await lastLat()).toBeNull();
   await app.goOnline();
   await expect.poll(lastLat).toBe(53.8);
+  const desk = await phoneOf(manager);
+  await desk.open(`rep/${rep.id}`);
+  await desk.sees('53.80000, -1.55000');
 
   await admin.save('organisations', { trackingEnabled: false }, admin.orgId);
   await app.sync();

@@ -3,7 +3,7 @@ import { CHECK_IN_RADIUS_M, isPoorAccuracy, metresBetween } from '@sales-crm/cor
 import type { Position } from '@sales-crm/core/location/schema';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { formatNumber } from '../../i18n/format';
+import { dotted, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { newId, saveAll } from '../../store/edits';
 import { useQuery, useRecord } from '../../store/hooks';
@@ -65,7 +65,10 @@ export function CheckInScreen() {
   async function checkIn() {
     if (!position || !account) return;
     const { lat, lng, accuracyM } = position;
-    const title = metres === null ? t('location.visitTitle') : t('location.visitTitleNear', { metres });
+    const title = dotted(
+      metres === null ? t('location.visitTitle') : t('location.visitTitleNear', { metres }),
+      isPoorAccuracy(accuracyM) && t('location.poorAccuracy'),
+    );
     const link = { relatedType: 'account', relatedId: account.id } as const;
     await saveAll([
       { table: 'activities', id: visitId, payload: { type: 'visit', title, ...link, lat, lng, accuracyM } },

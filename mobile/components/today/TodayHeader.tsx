@@ -36,7 +36,7 @@ export function TodayHeader() {
       <View className="overflow-hidden pb-2">
         <View className="gap-3 rounded-b-3xl border-b border-line bg-white px-4 pb-4 shadow">
           <TargetPanel />
-          <View className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap gap-1 min-[360px]:gap-2">
             <Button
               kind="solid"
               icon="map-pin"

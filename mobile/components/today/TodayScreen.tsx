@@ -44,7 +44,7 @@ export function TodayScreen() {
   return (
     <View className="flex-1 bg-white" style={{ paddingTop: useSafeAreaInsets().top + 12 }}>
       <View className="w-full max-w-column flex-1 self-center">
-        <View className="px-4 pb-2">
+        <View className="px-4">
           <TopRow>
             <Greeting />
           </TopRow>
