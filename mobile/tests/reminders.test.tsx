@@ -150,10 +150,11 @@ describe('pushes', () => {
   const sync = (minute) =>
     act(async () => void reduxStore.dispatch(syncSlice.actions.changed({ lastSyncAt: inMinutes(minute) })));
   const callsTo = (url) => workspace.api.request.mock.calls.map(([call]) => call).filter((call) => call.url === url);
-  let navigate;
+  const navigate = jest.fn();
+  beforeEach(() => void navigate.mockClear());
 
   function Watched() {
-    navigate = jest.spyOn(useNavigation(), 'navigate');
+    jest.spyOn(useNavigation(), 'navigate').mockImplementation(navigate);
     return <Day />;
   }
 
