@@ -17,11 +17,15 @@ export async function requireContactOf(change: Change, accountId: string | null,
 
 type Contact = Row<'contacts'>;
 
-async function demoteOthers(change: Change, { id, accountId, isPrimary, deletedAt }: Contact) {
-  if (!isPrimary || deletedAt) return;
-  for (const other of await change.where('contacts', 'accountId', accountId)) {
-    if (other.id !== id && other.isPrimary) await change.update('contacts', other, { isPrimary: false });
-  }
+async function otherPrimaries(change: Change, { id, accountId }: Contact) {
+  const contacts = await change.where('contacts', 'accountId', accountId);
+  return contacts.filter((other) => other.id !== id && other.isPrimary && !other.deletedAt);
+}
+
+async function demoteOthers(change: Change, contact: Contact) {
+  if (!contact.isPrimary || contact.deletedAt) return;
+  for (const other of await otherPrimaries(change, contact))
+    await change.update('contacts', other, { isPrimary: false });
 }
 
 /** Someone who has left a customer is no longer the person for its open work. What happened keeps her name. */
@@ -52,5 +56,9 @@ export const contactRules = defineRules('contacts', {
     if (moves) await leaveOpenWork(change, before);
     if (kept.isPrimary) await demoteOthers(change, contact);
   },
-  afterDeleteOrRestore: demoteOthers,
+  async afterDeleteOrRestore(change, contact) {
+    // Whoever took her place while she was deleted keeps it.
+    const isReplaced = contact.isPrimary && !contact.deletedAt && (await otherPrimaries(change, contact)).length > 0;
+    if (isReplaced) await change.update('contacts', contact, { isPrimary: false });
+  },
 });

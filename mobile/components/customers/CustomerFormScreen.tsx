@@ -1,5 +1,6 @@
 import { accountInput } from '@sales-crm/core/accounts/schema';
 import type { Row } from '@sales-crm/core/database/tables';
+import { useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes';
 import { t } from '../../i18n/i18n';
 import { CheckField } from '../common/fields/ChoiceFields';
@@ -10,6 +11,7 @@ import { Heading } from '../common/Text';
 import { useRecordForm } from '../common/useForm';
 import { WithRecord } from '../common/WithRecord';
 import { CustomFieldInputs } from '../customFields/CustomFieldInputs';
+import { DuplicateNotice } from '../leads/DuplicateNotice';
 import { PositionField } from './PositionField';
 
 const field = (name: Exclude<keyof typeof accountInput.shape, 'custom'>) => ({
@@ -17,9 +19,14 @@ const field = (name: Exclude<keyof typeof accountInput.shape, 'custom'>) => ({
   label: t(`customers.fields.${name}`),
 });
 
+function Lookalikes({ id }: { id: string }) {
+  const [company, email, phone] = useWatch({ name: ['name', 'email', 'phone'] }) as (string | undefined)[];
+  return <DuplicateNotice company={company} email={email} phone={phone} excludeId={id} />;
+}
+
 function CustomerForm({ account, onAdded }: { account?: Row<'accounts'>; onAdded(id: string): void }) {
   const goBack = useGoBack();
-  const { form, saveThen } = useRecordForm('accounts', accountInput, account);
+  const { form, id, saveThen } = useRecordForm('accounts', accountInput, account);
   return (
     <FormPage
       title={t(account ? 'customers.editTitle' : 'customers.newTitle')}
@@ -27,6 +34,7 @@ function CustomerForm({ account, onAdded }: { account?: Row<'accounts'>; onAdded
       onSubmit={saveThen(account ? goBack : onAdded)}
     >
       <TextField {...field('name')} kind="name" required autoFocus={!account} />
+      {!account && <Lookalikes id={id} />}
       <TextField {...field('industry')} />
       <TextField {...field('phone')} kind="phone" />
       <TextField {...field('email')} kind="email" />

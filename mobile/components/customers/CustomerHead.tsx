@@ -3,7 +3,7 @@ import type { CustomerSummary } from '@sales-crm/core/accounts/summary';
 import type { Row } from '@sales-crm/core/database/tables';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dotted, formatAmount } from '../../i18n/format';
+import { dotted, formatAmount, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { ActionTray, type TrayAction } from '../common/ActionTray';
@@ -17,11 +17,11 @@ import { formatLastContact } from './customerText';
 
 /** One thing to know before walking in. */
 function Reminder({ icon, text, onPress }: { icon: IconName; text: string; onPress?(): void }) {
-  const box = 'min-h-11 flex-row items-center gap-3 px-4 py-2';
+  const box = `flex-row items-center gap-3 px-4 py-2 ${onPress ? 'min-h-11' : ''}`;
   const content = (
     <>
       <Icon name={icon} size={16} />
-      <Text size="small" numberOfLines={3} className="flex-1">
+      <Text size="small" numberOfLines={2} className="flex-1">
         {text}
       </Text>
     </>
@@ -60,6 +60,7 @@ export function CustomerHead({ account, summary, isOwn, children }: Props) {
     onPress: () => navigate('NewQuote', { accountId: id }),
   };
   const money = (amount: string | undefined) => (amount ? formatAmount(amount, org.currency) : '…');
+  const said = summary?.lastSaid;
   const primary = summary?.primaryContact;
   return (
     <View className="gap-2 px-4">
@@ -72,7 +73,7 @@ export function CustomerHead({ account, summary, isOwn, children }: Props) {
         ]}
       />
       {isOwn && <NextStep {...link} />}
-      {(primary || pinnedNote || doNotContact || !isOwn) && (
+      {(primary || said || pinnedNote || doNotContact || !isOwn) && (
         <View className="rounded-2xl border border-line">
           {!isOwn && (
             <Reminder icon="lock" text={t('customers.readOnly', { owner: users.get(account.ownerId)?.name ?? '' })} />
@@ -83,6 +84,12 @@ export function CustomerHead({ account, summary, isOwn, children }: Props) {
               icon="user"
               text={dotted(t('customers.askFor', { name: primary.name }), primary.title)}
               onPress={() => navigate('Contact', { id: primary.id })}
+            />
+          )}
+          {said && (
+            <Reminder
+              icon="message-circle"
+              text={t('customers.lastSaid', { when: formatDay(said.at), notes: said.notes })}
             />
           )}
           {pinnedNote ? <Reminder icon="bookmark" text={pinnedNote} /> : null}

@@ -1,5 +1,5 @@
-import { contactOptions } from '@sales-crm/core/accounts/contactQueries';
 import { outcomesOf } from '@sales-crm/core/contact/outcome';
+import { contactChoices } from '@sales-crm/core/deals/dealDetails';
 import { loggedTypes } from '@sales-crm/core/history/logging';
 import { useWatch } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
@@ -14,7 +14,7 @@ const outcomeOptions = outcomesOf('call').map((value) => ({ value, label: t(`con
 /** What happened, with whom and when. `accountId` is the customer whose contacts are offered. */
 export function ActivityFields({ accountId }: { accountId: string | null | undefined }) {
   const type = useWatch({ name: 'type' }) as (typeof loggedTypes)[number];
-  const contacts = useQuery(contactOptions, accountId ? { accountId } : null) ?? [];
+  const contacts = useQuery(contactChoices, accountId ? { accountId } : null) ?? [];
   return (
     <>
       <ChipsField name="type" label={t('timeline.type')} options={typeOptions} />
@@ -25,7 +25,10 @@ export function ActivityFields({ accountId }: { accountId: string | null | undef
         <PickerField
           name="contactId"
           label={t('customers.fields.contactId')}
-          options={[{ value: null, label: t('common.none') }, ...contacts]}
+          options={[
+            { value: null, label: t('common.none') },
+            ...contacts.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
         />
       )}
       <DateField name="doneAt" label={t('timeline.when')} withTime />

@@ -17,6 +17,12 @@ type Props = { activity: Row<'activities'> };
 function Correction({ activity }: Props) {
   const goBack = useGoBack();
   const { form, saveThen } = useRecordForm('activities', correctionInput, activity);
+  function correct() {
+    // An outcome that the new type does not show must not linger unseen.
+    const { type, outcome } = form.getValues();
+    if (type !== activity.type && (type !== 'call' || outcome === 'sent')) form.setValue('outcome', null);
+    return saveThen(goBack)();
+  }
   async function remove() {
     await removeWithUndo('activities', [activity.id], t('timeline.deleted'));
     goBack();
@@ -27,7 +33,7 @@ function Correction({ activity }: Props) {
       recordId={activity.id}
       actions={<IconButton label={t('timeline.deleteAction')} icon="trash-2" onPress={remove} />}
       form={form}
-      onSubmit={saveThen(goBack)}
+      onSubmit={correct}
     >
       <ActivityFields accountId={activity.accountId} />
     </FormPage>

@@ -1,6 +1,6 @@
 export const customers = {
   title: 'Customers',
-  searchHint: 'Company, contact, phone or e-mail',
+  searchHint: 'Company, contact or phone',
   empty: 'No customers yet',
   emptyHint: 'Add one here, or convert a lead.',
   add: 'Add customer',
@@ -24,6 +24,7 @@ export const customers = {
   never: 'Never',
   daysAgo: '{{count}} days ago',
   askFor: 'Ask for {{name}}',
+  lastSaid: '{{when}}: {{notes}}',
   quote: 'Quote',
   readOnly: '{{owner}} looks after this customer. You can read it because you have work here.',
   reassign: 'Reassign',
@@ -45,6 +46,7 @@ export const customers = {
   editDetails: 'Edit details',
   noDetails: 'No details yet',
   noDetailsHint: 'Add a phone number and an address, so that a call or directions take one tap.',
+  openWebsite: 'Open website',
   added: 'Added {{date}}',
   usePosition: 'Use my position',
   locating: 'Finding your position…',

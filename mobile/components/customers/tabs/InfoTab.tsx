@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { websiteUrl } from '@sales-crm/core/accounts/website';
+import { openURL } from 'expo-linking';
 import { ScrollView, View } from 'react-native';
 import { formatDate } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
@@ -45,6 +47,7 @@ export function InfoTab({ account, header, isOwn }: TabProps) {
   const { id, phone, email, website, address, pinnedNote, billingAddress, taxNumber, paymentTerms, tags } = account;
   const reach = { phone, email, website, address, position: formatPoint(pointOf(account)) };
   const billing = { billingAddress, taxNumber, taxExempt: account.taxExempt ? t('common.yes') : null, paymentTerms };
+  const url = websiteUrl(website);
   return (
     <ScrollView contentContainerClassName="pb-6 pt-1">
       {header}
@@ -62,6 +65,9 @@ export function InfoTab({ account, header, isOwn }: TabProps) {
           <EmptyState icon="info" title={t('customers.noDetails')} hint={t('customers.noDetailsHint')} />
         )}
         <Details values={reach} />
+        {url && (
+          <Button label={t('customers.openWebsite')} icon="external-link" kind="outline" onPress={() => openURL(url)} />
+        )}
         <Details values={billing} />
         <Details values={{ pinnedNote }} />
         <Card>
