@@ -17,7 +17,7 @@ export const customers = {
   contacted: 'Last contact: {{when}}',
   open: '{{amount}} open',
   kilometres: '{{distance}} km',
-  yours: 'yours',
+  yours: 'Your customer',
   openDeals: 'Open deals',
   won: 'Won',
   lastContact: 'Last contact',
