@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { percentOf, roundMoney, sumAmounts } from '../money/amounts';
 import type { QuoteLine } from './schema';
 
-export type LinePricing = Pick<QuoteLine, 'qty' | 'unitPrice' | 'discountPct'>;
+type LinePricing = Pick<QuoteLine, 'qty' | 'unitPrice' | 'discountPct'>;
 
 interface LineAmounts {
   gross: string;

@@ -59,7 +59,9 @@ test('check 6: discount approval', async ({ firm, phoneOf }) => {
   const boss = await phoneOf(firm.manager);
   await boss.tab('Quotes');
   await boss.tap('For me to approve · 1');
-  await boss.tap(/^Acme Tools/);
+  await boss.sees('Quotes · 1');
+  await boss.tap(/^Notifications/);
+  await boss.tap(new RegExp(`^${number} needs your approval`));
   await boss.sees('Rep North asks you to approve the marked lines.');
   await boss.shot('quote-to-approve');
   await boss.tap('Reject');
@@ -217,6 +219,38 @@ test('the list filters, an expired quotation offers only what is allowed, and ac
   expect(await firm.rep.all('deals')).toMatchObject([
     { amount: '200.00', closedAt: expect.any(String), lostReason: null },
   ]);
+});
+
+test('a direct order made from a customer is recalled, corrected, confirmed and cancelled', async ({
+  firm,
+  phoneOf,
+}) => {
+  await openShop(firm);
+  const app = await phoneOf(firm.rep);
+  await app.tab('Customers');
+  await app.tap(/^Acme Tools/);
+  await app.tap('Quote');
+  await app.tap('Order');
+  await app.tap('Choose products');
+  await choose(app, 'Torque driver');
+  await app.sees(/^SO-\d{4}-0001$/);
+  await app.field('Unit price').fill('');
+  await app.field('Unit price').pressSequentially('80.50', { delay: 250 });
+  await expect(app.field('Unit price')).toHaveValue('80.50');
+  await app.shot('quote-editor-order');
+  await app.tap('Send for approval');
+  await app.sees('Pending approval');
+  await firm.admin.save('organisations', { taxRatePct: '20' }, firm.admin.orgId);
+  await app.tap('Recall to edit');
+  await app.tap(/^The tax rate is now 20%/);
+  await app.fill({ 'Unit price': '85' });
+  await app.tap('Confirm order');
+  await app.sees('Confirmed', 'Recalled', '$102.00');
+  await fromMenu(app, 'Cancel this quote');
+  await app.tap('Cancel this quote');
+  await expect
+    .poll(() => firm.rep.all('quotes'))
+    .toMatchObject([{ kind: 'order', status: 'cancelled', total: '102.00' }]);
 });
 
 test('an admin keeps the catalogue', async ({ firm, phoneOf }) => {
