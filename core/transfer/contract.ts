@@ -51,7 +51,8 @@ export interface RefusedRow {
 export interface ImportPreview {
   sheet: string | null;
   headerRow: number;
-  fields: ImportOption[];
+  /** A field with `several` can take more than one column. */
+  fields: (ImportOption & { several: boolean })[];
   /** A `spare` column is read only where the field's other columns are empty. */
   columns: { header: string; example: string; field: string | null; spare: boolean }[];
   /** The labels of required fields that no column fills. */

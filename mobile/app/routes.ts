@@ -66,6 +66,7 @@ export type Routes = {
 
   // Import and export
   ImportExport: undefined;
+  Import: Existing;
 
   // Team, settings and sync
   Settings: undefined;

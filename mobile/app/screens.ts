@@ -59,6 +59,8 @@ import { TaskFormScreen } from '../components/tasks/TaskFormScreen';
 import { TodayScreen } from '../components/today/TodayScreen';
 
 // Import and export
+import { ImportExportScreen } from '../components/transfer/ImportExportScreen';
+import { ImportScreen } from '../components/transfer/ImportScreen';
 
 // Team, settings and sync
 import { SettingsScreen } from '../components/settings/SettingsScreen';
@@ -140,6 +142,8 @@ export const screens: { [Name in Exclude<keyof Routes, 'Tabs'>]?: Entry<ScreenPr
   LocationSharing: ['location-sharing', LocationSharingScreen],
 
   // Import and export
+  ImportExport: ['import-export', ImportExportScreen],
+  Import: ['imports/:id', ImportScreen],
 
   // Team, settings and sync
   Settings: ['settings', SettingsScreen],

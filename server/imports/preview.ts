@@ -59,7 +59,7 @@ export async function previewImport(db: ServerDatabase, viewer: Viewer, job: Job
   return {
     sheet: layout.head.sheet,
     headerRow: layout.head.headerRow,
-    fields: layout.fields.map(({ key, label }) => ({ value: key, label })),
+    fields: layout.fields.map(({ key, label, several }) => ({ value: key, label, several: several !== undefined })),
     columns: columnsOf(layout).map(({ header, field, spare }, position) => ({
       header: header.slice(0, SHOWN_CHARACTERS),
       example: String(exampleAt(position) ?? '').slice(0, SHOWN_CHARACTERS),
