@@ -2,6 +2,7 @@ import { seedCustomers } from './customers';
 import { seedDeals } from './deals';
 import { seedDailyWork } from './dailyWork';
 import { createFirm, type Firm } from './firm';
+import { seedImport } from './importing';
 import { seedProducts } from './products';
 import { seedQuotes } from './quotes';
 import { seedTargets } from './targets';
@@ -29,6 +30,7 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
   seedTargets,
 
   seedTeam,
+  seedImport,
 ];
 
 /** Fills a server with a made-up firm, through the same API as the app. */

@@ -2,9 +2,10 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { invalid, Refusal } from '@sales-crm/core/changes/refusal';
 import Papa from 'papaparse';
 import type { Field } from './fields';
-import { findHeader, HEADER_SEARCH_ROWS, notATable, RowCollector, tableOf } from './table';
+import { findHeader, notATable, RowCollector, tableOf } from './table';
 
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
+const TRIAL_ROWS = 1000;
 const SLICE = 128 * 1024;
 const LONGEST_SLICE = 16 * SLICE;
 
@@ -22,13 +23,15 @@ function decode(bytes: Uint8Array, encoding: string) {
   }
 }
 
-/** The delimiter that reveals the most known column names, and then the most rows as wide as the header. */
+/** The delimiter that reveals the most known column names, then the most header-wide rows with no stray quote. */
 function chooseDelimiter(fields: Field[], start: string) {
   const trials = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS });
+    const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: TRIAL_ROWS });
     const rows = data.map((cells, row) => ({ row, cells: cells.slice(0, 200) }));
     const { index, known, width } = findHeader(fields, rows);
-    const even = rows.filter(({ cells }) => cells.length === rows[index]?.cells.length).length;
+    const even = rows.filter(
+      ({ cells }) => cells.length === rows[index]?.cells.length && !cells.join().includes('"'),
+    ).length;
     return { delimiter, known, width, even };
   });
   trials.sort((a, b) => b.known - a.known || b.width - a.width || b.even - a.even);

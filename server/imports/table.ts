@@ -24,7 +24,7 @@ export interface Table extends TableHead {
   rows: SheetRow[];
 }
 
-export const HEADER_SEARCH_ROWS = 30;
+const HEADER_SEARCH_ROWS = 30;
 const COLUMNS_LIMIT = 500;
 
 export const notATable = () =>
