@@ -3,7 +3,7 @@ export const transfer = {
   import: 'Import',
   export: 'Export',
   importHint: 'From a CSV file or an Excel workbook, up to 20 MB. You check the columns before anything is saved.',
-  exportHint: 'As a CSV file for Excel, with the records that you may see.',
+  exportHint: 'Your records and your team’s, as a CSV file that opens in Excel and imports back.',
   lists: { leads: 'Leads', accounts: 'Customers', deals: 'Deals', products: 'Products', quotes: 'Quotes' },
   importList: {
     leads: 'Import leads',
@@ -85,6 +85,8 @@ export const transfer = {
     removed: 'Import deleted',
   },
   progress: '{{done, number}} of {{total, number}} rows',
+  paused: 'Paused',
+  pausedHint: 'Nothing is lost. It goes on from where it stopped.',
   keepOpen: 'If you leave this screen, it pauses until you open it again.',
   counts: {
     created: 'Added',
