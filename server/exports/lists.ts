@@ -34,9 +34,9 @@ const QUOTE_COLUMNS: Column[] = [
   { key: 'owner', label: 'Owner', type: 'text' },
 ];
 
-async function columnsOf(db: Database, orgId: string, list: ExportList): Promise<Column[]> {
+async function columnsOf(db: Database, { org }: Viewer, list: ExportList): Promise<Column[]> {
   if (list === 'quotes') return QUOTE_COLUMNS;
-  const fields = await loadFields(db, orgId, list);
+  const fields = await loadFields(db, org, list);
   return fields.filter(({ key }) => !PARTS.has(key) && (key !== 'mobile' || list === 'accounts'));
 }
 
@@ -114,7 +114,7 @@ async function valuesOf(db: Database, { org, users, stages }: Viewer, list: Expo
 
 /** The header, then the viewer's and her team's records a page at a time. */
 export async function* exportPages(db: Database, viewer: Viewer, list: ExportList, decimal: DecimalMark) {
-  const columns = await columnsOf(db, viewer.org.id, list);
+  const columns = await columnsOf(db, viewer, list);
   yield [columns.map(({ label }) => label)];
   const records = await untyped(db)
     .selectFrom<string>(list)

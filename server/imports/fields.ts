@@ -1,4 +1,5 @@
-import type { Database } from '@sales-crm/core/database/tables';
+import { listCustomFields } from '@sales-crm/core/customFields/queries';
+import type { Database, Row } from '@sales-crm/core/database/tables';
 import type { ImportKind, ValueTopic } from '@sales-crm/core/transfer/contract';
 import { fold } from '@sales-crm/core/text/search';
 
@@ -195,16 +196,9 @@ export const builtInFields = (kind: ImportKind) => FIELDS[kind];
 export const CUSTOM = 'custom.';
 
 /** A list's built-in fields, then the organisation's own. */
-export async function loadFields(db: Database, orgId: string, kind: ImportKind): Promise<Field[]> {
+export async function loadFields(db: Database, org: Row<'organisations'>, kind: ImportKind): Promise<Field[]> {
   if (kind === 'products') return FIELDS.products;
-  const custom = await db
-    .selectFrom('customFields')
-    .select(['id', 'label', 'type'])
-    .where('orgId', '=', orgId)
-    .where('tableName', '=', kind)
-    .where('deletedAt', 'is', null)
-    .orderBy('order')
-    .execute();
+  const custom = await listCustomFields({ db, org }, { table: kind });
   const isTaken = (label: string) => FIELDS[kind].some(({ names }) => names[0] === wordKey(label));
   return [
     ...FIELDS[kind],

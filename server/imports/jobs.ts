@@ -32,7 +32,7 @@ export function recordIdOf(job: Job, row: number, table: TableName) {
 
 export function fieldsFor(db: ServerDatabase, { user, org }: Viewer, kind: ImportKind) {
   if (kind === 'products' && user.role !== 'admin') throw forbidden('Only an admin can import products.');
-  return loadFields(sharedTables(db), org.id, kind);
+  return loadFields(sharedTables(db), org, kind);
 }
 
 export async function findJob(db: ServerDatabase, { user }: Viewer, id: string) {

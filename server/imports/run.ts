@@ -42,17 +42,25 @@ export async function startImport(db: ServerDatabase, viewer: Viewer, job: Job, 
     .execute();
 }
 
+/** A row was refused after part of it was written, with no savepoint of its own to go back to. */
+class HalfSavedRow extends Error {}
+
 /** One row's edits are one change, saved whole or not at all. */
-function save({ transaction, viewer }: Step, { edits, at }: RowEdits) {
+function save({ transaction, viewer }: Step, { edits, at }: RowEdits, withSavepoint: boolean) {
   const id = randomUUID();
-  return underSavepoint(transaction.db, () =>
-    transaction.change(viewer, id, editTime({ payload: { updatedAt: at } }, transaction.now), async (change) => {
-      for (const edit of edits) await applyChange(change, { id, op: 'upsert', ...edit });
-    }),
-  );
+  const time = at ? editTime({ payload: { updatedAt: at } }, transaction.now) : transaction.now;
+  const work = () =>
+    transaction.change(viewer, id, time, async (change) => {
+      try {
+        for (const edit of edits) await applyChange(change, { id, op: 'upsert', ...edit });
+      } catch (error) {
+        throw error instanceof Refusal && !withSavepoint && change.writes.size > 0 ? new HalfSavedRow() : error;
+      }
+    });
+  return withSavepoint ? underSavepoint(transaction.db, work) : work();
 }
 
-async function importSomeRows(step: Step) {
+async function importSomeRows(step: Step, withSavepoints: boolean) {
   const { transaction, viewer, job, hasTime } = step;
   const { db } = transaction;
   const { mapping, conventions, answers, duplicates } = JSON.parse(job.plan as string) as Plan;
@@ -70,7 +78,7 @@ async function importSomeRows(step: Step) {
   async function importRow(row: SheetRow) {
     try {
       const edits = await RowEdits.of(setting, job.kind, row.row, draftOf(job.kind, readRow(layout, conventions, row)));
-      if (edits.edits.length > 0) await save(step, edits);
+      if (edits.edits.length > 0) await save(step, edits, withSavepoints);
       return edits.outcome;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -90,6 +98,12 @@ async function importSomeRows(step: Step) {
   return updateJob(db, job, { ...counts, status: isDone ? 'done' : 'running' });
 }
 
-/** Imports rows for about a second. Call it until the status is no longer `running`. */
+/**
+ * Imports rows for about a second. Call it until the status is no longer `running`. A savepoint costs as much as
+ * its row, so rows get one each only after a refusal has had to undo a whole step.
+ */
 export const continueImport = (services: Services, viewer: Viewer, id: string) =>
-  advance(services, viewer, id, 'running', importSomeRows);
+  advance(services, viewer, id, 'running', (step) => importSomeRows(step, false)).catch((error: unknown) => {
+    if (!(error instanceof HalfSavedRow)) throw error;
+    return advance(services, viewer, id, 'running', (step) => importSomeRows(step, true));
+  });

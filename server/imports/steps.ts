@@ -5,7 +5,7 @@ import type { OrgTransaction } from '../sync/OrgTransaction';
 import { findJob, type Job } from './jobs';
 
 /** How long one transaction holds the organisation's lock, and so how long a colleague's edit may wait. */
-const TRANSACTION_MS = 100;
+const TRANSACTION_MS = 150;
 /** How long one call works before it answers with its progress. */
 const CALL_MS = 1000;
 

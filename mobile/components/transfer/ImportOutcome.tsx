@@ -56,7 +56,11 @@ export function ImportOutcome({ opened }: { opened: ImportReport }) {
       title={t(`transfer.importList.${kind}`)}
       footer={!isUnderWay(report) && <Button label={t('transfer.done')} onPress={goBack} />}
     >
-      <EmptyState icon={ICONS[status]} title={problem ? t('transfer.paused') : t(`transfer.headings.${status}`)} hint={problem ? t('transfer.pausedHint') : hint} />
+      <EmptyState
+        icon={ICONS[status]}
+        title={problem ? t('transfer.paused') : t(`transfer.headings.${status}`)}
+        hint={problem ? t('transfer.pausedHint') : hint}
+      />
       {problem && <Problem title={problem} onRetry={retry} />}
       <Card>
         <Text strong>{report.fileName}</Text>
