@@ -8,8 +8,15 @@ function parseInternational(phone: string) {
   return international.includes('+') ? parsePhoneNumberFromString(international) : undefined;
 }
 
-const phoneDigits = (phone: string) =>
-  (parseInternational(phone)?.number ?? phone.replace(EXTENSION, '')).replace(/\D/g, '');
+// Parsing is a tenth of what a write costs, and each write asks twice: for the key and for the search text.
+let lastParsed = { phone: '', digits: '' };
+
+function phoneDigits(phone: string) {
+  if (phone === lastParsed.phone) return lastParsed.digits;
+  const digits = (parseInternational(phone)?.number ?? phone.replace(EXTENSION, '')).replace(/\D/g, '');
+  lastParsed = { phone, digits };
+  return digits;
+}
 
 /** What two phone numbers must share to count as the same, with or without a country code. */
 export function phoneKey(phone: string | null) {
