@@ -5,6 +5,7 @@ import type { Field } from './fields';
 import { findHeader, notATable, RowCollector, tableOf } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
+const STRAY_QUOTE = /^ +"|[,;]"/;
 const TRIAL_ROWS = 1000;
 const SLICE = 128 * 1024;
 const LONGEST_SLICE = 16 * SLICE;
@@ -30,7 +31,7 @@ function chooseDelimiter(fields: Field[], start: string) {
     const rows = data.map((cells, row) => ({ row, cells: cells.slice(0, 200) }));
     const { index, known, width } = findHeader(fields, rows);
     const even = rows.filter(
-      ({ cells }) => cells.length === rows[index]?.cells.length && !cells.join().includes('"'),
+      ({ cells }) => cells.length === rows[index]?.cells.length && !cells.some((cell) => STRAY_QUOTE.test(cell)),
     ).length;
     return { delimiter, known, width, even };
   });
