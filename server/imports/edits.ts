@@ -114,6 +114,8 @@ export class RowEdits {
     }
     const payload: Fields = duplicates === 'update' ? differences(record, fields) : {};
     if (Object.keys(payload).length > 0 && this.outcome === 'skipped') this.outcome = 'updated';
+    // A position is one value to the rules, even when only half of it differs.
+    if ('lat' in payload || 'lng' in payload) Object.assign(payload, { lat: fields.lat, lng: fields.lng });
     // Even a skipped customer learns its id, by which the deals in the next file will look for it.
     if (table === 'accounts' && !record.sourceId && fields.sourceId && fields.sourceId !== recordId)
       payload.sourceId = fields.sourceId;

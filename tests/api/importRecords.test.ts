@@ -78,6 +78,13 @@ test('an id follows a renamed record, but row numbers of another file overwrite 
   expect((await rep.all('accounts')).map(({ name }) => name)).toEqual(['Acme', 'Quay Marine']);
 });
 
+test('a position is updated when only half of it differs', async () => {
+  const { rep } = await server.firm();
+  await rep.save('accounts', { name: 'Acme', lat: 48.7, lng: 9.1 });
+  await importFile(rep, 'accounts', 'Name;Latitude;Longitude\nAcme;48,7;9,182', { duplicates: 'update' });
+  expect(await rep.all('accounts')).toMatchObject([{ lat: 48.7, lng: 9.182 }]);
+});
+
 test('deals find their customers by source id, and closed ones count when they closed', async () => {
   const { rep } = await server.firm({ timeZone: 'Pacific/Auckland' });
   const typed = await rep.save('accounts', { name: 'Acme' });
