@@ -34,8 +34,6 @@ export const quoteDetailsInput = z.strictObject({
   terms: inputs.optionalText('Terms', inputs.NOTE_LIMIT),
 });
 
-export const statusReasonInput = inputs.optionalText('Reason', 500);
-
 export const quoteInput = quoteDetailsInput.partial().extend({
   kind: inputs.oneOf('Kind', quoteKinds).optional(),
   // One edit may remove every line and add as many.
@@ -47,7 +45,7 @@ export const quoteInput = quoteDetailsInput.partial().extend({
   /** Takes the tax rate that applies now in place of the one that the draft copied. */
   refreshTax: z.literal(true).optional(),
   status: inputs.oneOf('Status', quoteStatuses).optional(),
-  statusReason: statusReasonInput,
+  statusReason: inputs.optionalText('Reason', 500),
   seen: z.strictObject({ status: inputs.oneOf('Status', quoteStatuses), hash: z.string().max(100) }).optional(),
   sourceQuoteId: inputs.id('Quotation').optional(),
   revisionOfId: inputs.id('Quote').optional(),

@@ -10,7 +10,7 @@ type Quote = Row<'quotes'>;
 /** A status as users read it: with the kind of ending, expiry and conversion told apart. */
 export type Standing = Exclude<QuoteStatus, 'rejected'> | NonNullable<Quote['ending']> | 'expired' | 'ordered';
 
-export type StandingFields = Pick<Quote, 'status' | 'ending' | 'validUntil' | 'successorId'>;
+type StandingFields = Pick<Quote, 'status' | 'ending' | 'validUntil' | 'successorId'>;
 
 /** `today` is the date in the organisation's time zone. A quotation is valid through its last day. */
 export function standingOf({ status, ending, validUntil, successorId }: StandingFields, today: string): Standing {
