@@ -20,7 +20,7 @@ export const totalOf = ({ org }: Reading, groups: Group[]) => ({
   ),
 });
 
-export const probabilityOf = ({ stages }: Reading, stageId: string) =>
+const probabilityOf = ({ stages }: Reading, stageId: string) =>
   stages.find(({ id }) => id === stageId)?.probabilityPct ?? 0;
 
 /** Σ amount × probability, rounded once. */

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { relatedTables } from '@sales-crm/core/activities/schema';
 import type { Listed } from '@sales-crm/core/reports/records';
-
-const SCREENS = { deals: 'Deal', leads: 'Lead', cases: 'Case', activities: 'TaskForm' } as const;
-const LINKED_SCREENS = { deal: 'Deal', lead: 'Lead', case: 'Case', account: 'Customer' } as const;
+import { useOpenRecord } from '../notifications/useOpenRecord';
 
 /** Opens a row's record. Finished work is read on the timeline of the record that it is filed under. */
 export function useOpenListed() {
-  const navigation = useNavigation();
+  const open = useOpenRecord();
   return (row: Listed) =>
     row.table === 'activities' && row.done && row.relatedType && row.relatedId
-      ? navigation.navigate(LINKED_SCREENS[row.relatedType], { id: row.relatedId })
-      : navigation.navigate(SCREENS[row.table], { id: row.recordId });
+      ? open({ table: relatedTables[row.relatedType], id: row.relatedId })
+      : open({ table: row.table, id: row.recordId });
 }
