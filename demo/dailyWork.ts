@@ -7,7 +7,7 @@ function dayAt(days: number, hour: number, minute = 0) {
 }
 
 const AGENDA = [
-  ['task', 'Send revised pricing', 'Acme Tools', dayAt(-1, 16)],
+  ['task', 'Return the signed NDA', 'Acme Tools', dayAt(-1, 16)],
   ['meeting', 'Site visit', 'Harbour Freight Lines', dayAt(0, 9, 30)],
   ['call', 'Call about renewal', 'Norte Packaging', dayAt(0, 11)],
   ['meeting', 'Demo for purchasing', 'Kestrel Foods', dayAt(0, 14, 30)],
