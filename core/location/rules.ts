@@ -3,7 +3,7 @@ import type { Point, Position } from './schema';
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const CHECK_IN_RADIUS_M = 300;
-export const POOR_ACCURACY_M = 100;
+const POOR_ACCURACY_M = 100;
 
 const PING_EVERY_MS = 5 * 60_000;
 const PING_EVERY_M = 200;
