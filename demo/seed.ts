@@ -3,6 +3,7 @@ import { seedDeals } from './deals';
 import { seedDailyWork } from './dailyWork';
 import { createFirm, type Firm } from './firm';
 import { seedImport } from './importing';
+import { seedLeads } from './leads';
 import { seedProducts } from './products';
 import { seedQuotes } from './quotes';
 import { seedTargets } from './targets';
@@ -14,6 +15,7 @@ const seeders: ((firm: Firm) => Promise<void>)[] = [
   seedProducts,
 
   // leads
+  seedLeads,
 
   seedCustomers,
 

@@ -14,7 +14,8 @@ async function refresh(change: Change, table: 'leads' | 'accounts' | 'deals', id
   const last = await filed
     .select('doneAt')
     .where('done', '=', 1)
-    .where('type', 'in', contactTypes)
+    // A text message is a note with an outcome.
+    .where((eb) => eb.or([eb('type', 'in', contactTypes), eb('outcome', 'is not', null)]))
     .where((eb) => eb.or([eb('outcome', 'is', null), eb('outcome', '!=', 'no_answer')]))
     .orderBy('doneAt', 'desc')
     .limit(1)
