@@ -1,5 +1,5 @@
-import { useState, type Ref } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useState, type Ref } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { decimalToTyped, typedToDecimal } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
@@ -56,6 +56,9 @@ export function TextField({ name, ...props }: FieldProps & InputProps) {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ name });
+  const { setFocus } = useFormContext();
+  // A sheet that opened this form takes the focus back as it closes, which is after `autoFocus` has acted.
+  useEffect(() => void (props.autoFocus && setFocus(name)), [props.autoFocus, name, setFocus]);
   return (
     <TextBox
       ref={ref}
