@@ -57,7 +57,11 @@ export function LeadRow({ lead, now, isSelected, onPress, onToggle }: Props) {
   return (
     <RowCard
       title={company}
-      subtitle={dotted(contactName, t(`leads.sources.${source}`), ownerId !== user.id && users.get(ownerId)?.name)}
+      subtitle={dotted(
+        contactName,
+        source !== 'other' && t(`leads.sources.${source}`),
+        ownerId !== user.id && users.get(ownerId)?.name,
+      )}
       recordId={id}
       selected={isSelected}
       action={control}

@@ -9,7 +9,7 @@ import { t } from '../../i18n/i18n';
 import { removeWithUndo, restore, save } from '../../store/edits';
 import { useViewer } from '../../store/hooks';
 import { ActionTray } from '../common/ActionTray';
-import { Button, IconButton } from '../common/Button';
+import { Button } from '../common/Button';
 import { Callout, Card, Detail } from '../common/Card';
 import { ChipRow, ChoiceChips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
@@ -28,11 +28,15 @@ import { useStatusChange } from './useStatusChange';
 
 type Props = { lead: Row<'leads'> };
 
+/** A longer name may be cut short in the title of a small phone. */
+const TITLE_ROOM = 36;
+
 function LeadDetails({ lead }: Props) {
   const { users } = useViewer();
   return (
     <Card>
       {lead.status === 'disqualified' && <Detail label={t('leads.reason')} value={lead.disqualifiedReason} />}
+      {lead.company.length > TITLE_ROOM && <Detail label={t('leads.company')} value={lead.company} />}
       <Detail label={t('leads.phone')} value={lead.phone} />
       <Detail label={t('leads.email')} value={lead.email} />
       <Detail label={t('leads.notes')} value={lead.notes} />
@@ -55,7 +59,12 @@ function LeadOverview({ lead }: Props) {
   return (
     <View className="gap-3">
       <View className="gap-3 px-4">
-        <ActionTray actions={actions} />
+        <ActionTray
+          actions={[
+            ...actions,
+            { label: t('common.edit'), icon: 'edit-2', onPress: () => navigation.navigate('LeadForm', { id }) },
+          ]}
+        />
         {doNotContact && (
           <View className="items-center">
             <Pill label={t('contact.doNotContact')} tone="red" icon="slash" />
@@ -94,31 +103,28 @@ function LiveLead({ lead }: Props) {
     goBack();
   }
   const actions = (
-    <>
-      <IconButton label={t('common.edit')} icon="edit-2" onPress={() => navigation.navigate('LeadForm', { id })} />
-      <MoreButton
-        title={lead.company}
-        actions={[
-          user.role !== 'rep' && { label: t('leads.reassign'), icon: 'users', onPress: () => setReassigning(true) },
-          {
-            label: t(doNotContact ? 'leads.allowContact' : 'contact.doNotContact'),
-            icon: doNotContact ? 'phone' : 'slash',
-            onPress: () => save('leads', { doNotContact: !doNotContact }, id),
-          },
-          {
-            label: t('leads.merge'),
-            icon: 'git-merge',
-            onPress: () => navigation.navigate('Merge', { table: 'leads', id }),
-          },
-          {
-            label: t('leads.history'),
-            icon: 'clock',
-            onPress: () => navigation.navigate('FieldHistory', { table: 'leads', id }),
-          },
-          { label: t('common.delete'), icon: 'trash-2', destructive: true, onPress: remove },
-        ]}
-      />
-    </>
+    <MoreButton
+      title={lead.company}
+      actions={[
+        user.role !== 'rep' && { label: t('leads.reassign'), icon: 'users', onPress: () => setReassigning(true) },
+        {
+          label: t(doNotContact ? 'leads.allowContact' : 'contact.doNotContact'),
+          icon: doNotContact ? 'phone' : 'slash',
+          onPress: () => save('leads', { doNotContact: !doNotContact }, id),
+        },
+        {
+          label: t('leads.merge'),
+          icon: 'git-merge',
+          onPress: () => navigation.navigate('Merge', { table: 'leads', id }),
+        },
+        {
+          label: t('leads.history'),
+          icon: 'clock',
+          onPress: () => navigation.navigate('FieldHistory', { table: 'leads', id }),
+        },
+        { label: t('common.delete'), icon: 'trash-2', destructive: true, onPress: remove },
+      ]}
+    />
   );
   return (
     <Page {...headingOf(lead)} actions={actions} scrolls={false}>
