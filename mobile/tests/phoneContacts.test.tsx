@@ -5,7 +5,7 @@ import { save } from '../store/edits';
 import { openWorkspace, renderScreen } from './support/workspace';
 
 // The library's own source runs, over a stand-in for its native module.
-jest.mock('expo-contacts/src/ExpoContactsNext', () => ({
+jest.mock('../../node_modules/expo-contacts/src/ExpoContactsNext', () => ({
   __esModule: true,
   default: {
     requestPermissionsAsync: jest.fn(),
@@ -15,12 +15,12 @@ jest.mock('expo-contacts/src/ExpoContactsNext', () => ({
   },
 }));
 jest.mock('expo-contacts', () => ({
-  ...jest.requireActual('expo-contacts/src/ContactsModule'),
-  ...jest.requireActual('expo-contacts/src/types/Contact.props'),
+  ...jest.requireActual('../../node_modules/expo-contacts/src/ContactsModule'),
+  ...jest.requireActual('../../node_modules/expo-contacts/src/types/Contact.props'),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
-const native = require('expo-contacts/src/ExpoContactsNext').default;
+const native = require('../../node_modules/expo-contacts/src/ExpoContactsNext').default;
 const patiently = { timeout: 20_000 };
 const find = (text) => screen.findByText(text, {}, patiently);
 
