@@ -70,9 +70,7 @@ export function RecordTimeline({ header, readOnly, ...subject }: Props) {
           <EmptyState icon="message-circle" title={t('timeline.empty')} hint={t('timeline.emptyHint')} />
         )
       }
-      renderRow={(item, index) => (
-        <TimelineRow item={item} subject={subject} isLast={index + 1 === list.rows?.length} />
-      )}
+      renderRow={(item, index) => <TimelineRow item={item} {...subject} isLast={index + 1 === list.rows?.length} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { isActivityKind } from '@sales-crm/core/history/timeline';
 import type { TimelineItem, TimelineSubject } from '@sales-crm/core/history/timelineSources';
 import type { QuoteEventName } from '@sales-crm/core/quotes/schema';
 import type { Viewer } from '@sales-crm/core/team/directory';
+import { memo } from 'react';
 import { dotted, formatAmount, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
@@ -70,15 +71,13 @@ function useOpening({ kind, recordId: id, isPlanned }: TimelineItem, { relatedId
   return () => navigate(screen, { id });
 }
 
-export function TimelineRow({
-  item,
-  subject,
-  isLast,
-}: {
+interface Props extends TimelineSubject {
   item: TimelineItem;
-  subject: TimelineSubject;
   isLast: boolean;
-}) {
+}
+
+/** Memoised, since each query of the head above the list would otherwise draw every row again. */
+export const TimelineRow = memo(function TimelineRow({ item, isLast, ...subject }: Props) {
   const viewer = useViewer();
   const { kind, at, isPlanned, userId, contactName, about } = item;
   const isOverdue = isPlanned === 1 && at !== null && new Date(at) < new Date();
@@ -102,4 +101,4 @@ export function TimelineRow({
       onPress={useOpening(item, subject)}
     />
   );
-}
+});
