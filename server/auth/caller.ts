@@ -45,7 +45,7 @@ export function authenticator({ db, directories }: Services) {
     const { authorization = '' } = request.headers;
     let claims = verified.get(authorization);
     if (!claims || claims.exp * 1000 <= Date.now()) {
-      claims = await request.jwtVerify<Claims>().catch(() => Promise.reject(signedOut()));
+      claims = await request.jwtVerify<Claims>().catch(() => Promise.reject<never>(signedOut()));
       verified.set(authorization, claims);
     }
     request.caller = requireActive(await directories.find(db, claims.org, claims.sub));

@@ -81,7 +81,8 @@ async function settle(transaction: OrgTransaction, userId: string, item: OutboxI
   const { db } = transaction;
   const { id } = item;
   const viewer = transaction.viewer(userId);
-  if (!viewer?.user.active) throw deactivated();
+  // An earlier item of this batch deactivated her. Throwing would undo that item, and the batch could never pass.
+  if (!viewer?.user.active) return { id, ok: false, code: 'blocked', reason: deactivated().message };
   const earlier = await findVerdict(db, userId, id);
   if (earlier?.code) return { id, ok: false, code: earlier.code, reason: earlier.reason ?? '' };
   if (earlier) return accepted(item, await visibleRows(db, viewer, JSON.parse(earlier.written) as RecordRef[]));
@@ -100,6 +101,7 @@ async function settle(transaction: OrgTransaction, userId: string, item: OutboxI
 /** Applies a user's items in order. Resolves only once their outcomes are durable. */
 export const push = ({ writer }: Services, { org, user }: Viewer, items: OutboxItem[]) =>
   writer.submit(org.id, async (transaction) => {
+    if (!transaction.viewer(user.id)?.user.active) throw deactivated();
     const outcomes: Outcome[] = [];
     for (const item of items) outcomes.push(await settle(transaction, user.id, item));
     return outcomes;

@@ -84,6 +84,15 @@ test('deactivating transfers open work in one step, with one notification; close
   await expect(admin.save('accounts', { ownerId: rep.id }, accountId)).rejects.toThrow('is deactivated');
 });
 
+test('an admin who deactivates herself in mid-batch is deactivated, and the rest of the batch waits', async () => {
+  const { admin, manager } = await server.firm();
+  await admin.save('users', { role: 'admin' }, manager.id);
+  const items = [item('users', { active: false }, admin.id), item('leads', { company: 'Acme' })];
+  const { outcomes } = await admin.call('POST', '/outbox/batch', { items });
+  expect(outcomes).toMatchObject([{ ok: true }, { ok: false, code: 'blocked' }]);
+  expect((await admin.request('GET', '/sync')).status).toBe(401);
+});
+
 test('a refused transfer deactivates no one, and a manager transfers only within her team', async () => {
   const { admin, manager, rep, colleague, outsider } = await server.firm();
   const lead = await rep.save('leads', { company: 'Acme' });

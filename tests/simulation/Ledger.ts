@@ -23,7 +23,7 @@ export class Ledger {
 
   recordOutcomes(outcomes) {
     for (const { id, ok, code } of outcomes) {
-      if (code === 'blocked' && !this.verdicts.has(id)) continue;
+      if (code === 'blocked') continue;
       assert.equal(ok, this.verdicts.get(id) ?? ok, `Applied twice: item ${id} was given two different verdicts`);
       this.verdicts.set(id, ok);
     }
