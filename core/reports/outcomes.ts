@@ -43,6 +43,7 @@ export async function funnel(reading: Reading, lens: Lens) {
             .select((inner) => inner.fn.max('entry.at').as('at'))
             .whereRef('entry.dealId', '=', 'deals.id')
             .whereRef('entry.at', '<', 'stageChanges.at')
+            .where('entry.deletedAt', 'is', null)
             .as('enteredAt'),
         ]),
     )

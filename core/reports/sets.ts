@@ -39,7 +39,7 @@ export const wonOrClosing = (reading: Reading, lens: Lens) =>
     .selectFrom('deals')
     .where('deals.id', 'in', wonDeals(reading, lens).select('id').unionAll(dealsClosing(reading, lens).select('id')));
 
-/** Moves out of an open stage within the period. */
+/** Moves out of an open stage within the period, apart from those that were undone. */
 export function stageExits(reading: Reading, lens: Lens) {
   const { start, end } = rangeOf(reading, lens);
   return (
@@ -55,6 +55,7 @@ export function stageExits(reading: Reading, lens: Lens) {
       )
       .where('stageChanges.at', '>=', start)
       .where('stageChanges.at', '<', end)
+      .where('stageChanges.deletedAt', 'is', null)
       .where('deals.ownerId', 'in', peopleIn(reading, lens.scope))
       .where('deals.deletedAt', 'is', null)
   );

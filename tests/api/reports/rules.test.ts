@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listApprovals, waitingApprovals } from '@sales-crm/core/reports/approvals';
 import { attainment, forecast } from '@sales-crm/core/reports/forecast';
-import { outcomes } from '@sales-crm/core/reports/outcomes';
+import { funnel, outcomes } from '@sales-crm/core/reports/outcomes';
 import { previewReassignment } from '@sales-crm/core/reports/reassignment';
 import { needsAttention } from '@sales-crm/core/reports/team';
 import { waterfall } from '@sales-crm/core/reports/waterfall';
@@ -123,6 +123,15 @@ test('the waterfall reconciles while edits still wait on the phone', async () =>
     ['won', '20.00'],
     ['deleted', '0.00'],
   ]);
+});
+
+test('a move that was undone is no part of the funnel', async () => {
+  const { id } = await addDeal({ updatedAt: '2030-04-21T09:00:00Z' });
+  await firm.rep.save('deals', { stageId: stage.Lost, lostReason: 'Price', updatedAt: '2030-05-01T08:00:00Z' }, id);
+  await firm.rep.save('deals', { undoMoveTo: stage.Lost, updatedAt: '2030-05-01T08:00:02Z' }, id);
+  await firm.rep.save('deals', { stageId: stage.Qualified, updatedAt: '2030-05-01T09:00:00Z' }, id);
+  const [prospect] = await funnel(await phoneOf(firm.manager), MONTH);
+  expect(prospect).toMatchObject({ left: 1, advanced: 1, lost: 0, days: 10 });
 });
 
 test('attention counts only what is still neglected', async () => {
