@@ -17,6 +17,8 @@ import { GestureRoot } from './GestureRoot';
 import { Navigation } from './Navigation';
 
 void preventAutoHideAsync();
+// The store opens while the fonts load.
+void start();
 
 function CurrentScreen() {
   const { status, viewer } = useAppSelector(({ session }) => session);
@@ -32,7 +34,6 @@ function CurrentScreen() {
 export function App() {
   const [hasFonts, fontError] = useFonts({ ...fonts, ...iconFont });
   const canDraw = hasFonts || fontError !== null;
-  useEffect(() => void start(), []);
   useEffect(() => void (canDraw && hideAsync()), [canDraw]);
   return (
     <Provider store={reduxStore}>

@@ -78,6 +78,8 @@ export type Routes = {
   Sync: undefined;
 };
 
+export type StackName = Exclude<keyof Routes, 'Tabs'>;
+
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 
 declare global {

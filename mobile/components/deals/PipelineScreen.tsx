@@ -12,7 +12,7 @@ import { TabPage } from '../common/TabPage';
 import { ForecastView } from '../oversight/ForecastView';
 import { useLens } from '../oversight/LensChips';
 import { TeamView } from '../oversight/TeamView';
-import { DealBoard } from './DealBoard';
+import { DealBoard } from './board/DealBoard';
 import { DealList } from './DealList';
 import { PipelineFilters } from './PipelineFilters';
 import { usePipelineFilter, type PipelineFilter } from './usePipelineFilter';

@@ -20,7 +20,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { Heading } from '../common/Text';
-import { DealBoard } from '../deals/DealBoard';
+import { DealBoard } from '../deals/board/DealBoard';
 import { LastPosition } from '../location/LastPosition';
 import { useMoney, useRecordsOf } from '../reports/figures';
 import { ListedRow } from '../reports/ListedRow';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { teamReview } from '@sales-crm/core/reports/team';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { t } from '../../i18n/i18n';
 import { useQuery } from '../../store/hooks';
@@ -9,7 +8,6 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';
 import { Heading } from '../common/Text';
-import { preloadCharts } from '../reports/Columns';
 import { StageBars } from '../reports/StageBars';
 import { ApprovalsCallout, Attention } from './Attention';
 import { LensChips, useLens } from './LensChips';
@@ -22,7 +20,6 @@ export function TeamView() {
   const [lens] = useLens();
   const review = useQuery(teamReview, lens);
   const presence = usePresence();
-  useEffect(preloadCharts, []);
   const header = review && (
     <View className="gap-3 px-4 pb-1">
       <ApprovalsCallout scope={lens.scope} />

@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The only file that imports the chart library, which is loaded when a chart is first shown. */
-export default function ColumnPlot({ stacks, slotWidth, height }: Props) {
+export function ColumnPlot({ stacks, slotWidth, height }: Props) {
   const barWidth = Math.min(slotWidth * 0.62, WIDEST_COLUMN);
   const spacing = slotWidth - barWidth;
   return (

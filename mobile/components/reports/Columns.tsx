@@ -1,16 +1,9 @@
-import { lazy, Suspense, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
-import type { Segment } from './ColumnPlot';
-
-const loadPlot = () => import('./ColumnPlot');
-const ColumnPlot = lazy(loadPlot);
-
-/** Fetches the chart code ahead of need, while a browser may still have a network. */
-export const preloadCharts = () => void loadPlot().catch(() => undefined);
+import { ColumnPlot, type Segment } from './ColumnPlot';
 
 const HEIGHT = 128;
 const EMPTY_HEIGHT = 24;
@@ -53,12 +46,7 @@ export function Columns({ columns }: { columns: Column[] }) {
         className="pointer-events-none absolute left-0 right-0 top-0 overflow-hidden border-b border-line"
         style={{ height: height + 1 }}
       >
-        {/* A browser that is offline may not have the chart code; the labels then stand alone. */}
-        <ErrorBoundary fallback={null}>
-          <Suspense>
-            {width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={height} />}
-          </Suspense>
-        </ErrorBoundary>
+        {width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={height} />}
       </View>
       <View className="flex-row">
         {columns.map(({ key, spoken, mark, label, text, icon, onPress }) => (

@@ -13,7 +13,7 @@ import { useCardDrag } from './useCardDrag';
 import { useScrollHold } from './useScrollHold';
 import { useDealMoves } from '../useDealMoves';
 
-export interface BoardProps {
+interface BoardProps {
   /** Shows one person's deals. */
   ownerId?: string;
   /** Must keep its identity while it means the same. */
@@ -25,7 +25,7 @@ export interface BoardProps {
 const spacing = { paddingHorizontal: GUTTER, gap: COLUMN_GAP };
 
 /** One column per stage. It fills its parent, which must not scroll. */
-export function Board({ ownerId, filter: chosen, children }: BoardProps) {
+export function DealBoard({ ownerId, filter: chosen, children }: BoardProps) {
   const viewer = useViewer();
   const stages = liveStages(viewer);
   const filter = useMemo(() => ({ ...chosen, ...(ownerId && { ownerIds: [ownerId] }) }), [chosen, ownerId]);
