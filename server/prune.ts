@@ -1,3 +1,4 @@
+import { dropOldPingsAndNotifications } from './location/retention';
 import type { Services } from './services';
 
 /** Deletes what has expired. Any process may run it at any time. */
@@ -6,4 +7,5 @@ export async function prune({ db, clock }: Services) {
   for (const table of ['refreshTokens', 'invites', 'resetCodes'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<', now.toISOString()).execute();
   }
+  await dropOldPingsAndNotifications({ db, clock });
 }
