@@ -1,0 +1,105 @@
+import AxeBuilder from '@axe-core/playwright';
+import { randomUUID } from 'node:crypto';
+import { seedDemo } from '../../demo/seed';
+import { stackLinks, tabLinks } from '../../mobile/app/links';
+import { expect, test } from '../support/browser';
+
+const LONG_NAME = 'Internationale Spezialmaschinenbaugesellschaft Süd-West GmbH';
+const WIDTHS = [320, 1280, 390];
+const TABLES = {
+  leads: 'leads',
+  customers: 'accounts',
+  contacts: 'contacts',
+  deals: 'deals',
+  quotes: 'quotes',
+  cases: 'cases',
+};
+
+/** Each screen's link, pointed at a record with a 60-character name where it needs one. */
+async function linksInto({ admin, rep }) {
+  const ids = { rep: rep.id, member: rep.id };
+  for (const [path, table] of Object.entries(TABLES)) {
+    const live = (await rep.all(table)).filter((row) => !row.deletedAt && !row.closedAt && row.status !== 'converted');
+    const record = live.find(({ status }) => status === 'draft') ?? live[0];
+    const field = ['company', 'name', 'subject', 'title'].find((name) => name in record);
+    if (field) await admin.save(table, { [field]: LONG_NAME }, record.id);
+    ids[path] = record.id;
+  }
+  const queries = {
+    'report-records': '?figure=open&scope=team&period=month&offset=0',
+    'log-activity': `?relatedType=account&relatedId=${ids.customers}`,
+    'contact-form': `?accountId=${ids.customers}`,
+  };
+  return Object.entries({ ...tabLinks, ...stackLinks }).map(([name, link]) => {
+    const path = link.replace(':table', 'accounts').replace(':id', ids[link.split('/')[0]] ?? ids.customers);
+    return [name, path + (queries[link] ?? '')];
+  });
+}
+
+// Runs in the page: text that reaches past the window with nothing to scroll it into view.
+function clippedText() {
+  const scrolls = (node) =>
+    node && (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrolls(node.parentElement));
+  return [...document.querySelectorAll('[dir]:not([aria-hidden="true"] *)')]
+    .filter((node) => node.checkVisibility() && node.getBoundingClientRect().right > innerWidth + 1 && !scrolls(node))
+    .map((node) => node.textContent);
+}
+
+async function faultsOf(app, name, link, state) {
+  const faults = [];
+  await app.open(link);
+  await expect(app.page.getByRole('heading', { level: 1 }).last()).not.toHaveText(/^Loading/);
+  await expect(app.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await app.doesNotSee('This screen ran into a problem');
+  for (const width of WIDTHS) {
+    await app.page.setViewportSize({ width, height: 844 });
+    await app.page.waitForTimeout(150);
+    await app.shot(`every-screen/${state}-${width}-${name}`);
+    faults.push(...(await app.page.evaluate(clippedText)).map((text) => `${name} at ${width}: "${text}" is clipped`));
+  }
+  const { violations } = await new AxeBuilder({ page: app.page }).analyze();
+  for (const { id, impact, nodes } of violations) {
+    if (impact === 'serious' || impact === 'critical') faults.push(`${name}: ${id} ${nodes[0].html.slice(0, 160)}`);
+  }
+  return faults;
+}
+
+const PARTS = 4;
+
+for (let part = 0; part < PARTS; part++) {
+  test(`full screens fit every width and pass axe, part ${part + 1}`, async ({ server, phoneOf }) => {
+    test.slow();
+    const firm = await seedDemo(server.address, `${randomUUID()}.example`);
+    const links = (await linksInto(firm)).filter((_, index) => index % PARTS === part);
+    const app = await phoneOf(firm.admin);
+    await app.sync();
+    const faults = [];
+    for (const [name, link] of links) faults.push(...(await faultsOf(app, name, link, 'full')));
+    expect(faults).toEqual([]);
+  });
+}
+
+test('the screens of an empty organisation open offline, fit every width and pass axe', async ({ firm, phoneOf }) => {
+  test.slow();
+  const app = await phoneOf(firm.admin);
+  await app.goOffline();
+  const { Reports, Cases, Products, Team, Sync, Notifications, ImportExport, RecentlyDeleted, Approvals, Losses } =
+    stackLinks;
+  const lists = {
+    ...tabLinks,
+    Reports,
+    Cases,
+    Products,
+    Team,
+    Sync,
+    Notifications,
+    ImportExport,
+    RecentlyDeleted,
+    Approvals,
+    Losses,
+  };
+  const faults = [];
+  for (const [name, link] of Object.entries({ ...lists, Missing: `deals/${randomUUID()}` }))
+    faults.push(...(await faultsOf(app, name, link, 'empty')));
+  expect(faults).toEqual([]);
+});
