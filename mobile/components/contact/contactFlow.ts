@@ -34,20 +34,20 @@ async function requireReach(subject: ContactSubject) {
   return { reach, ...rest };
 }
 
-function chooseRecipient(reach: Reach, channel: Channel, title: string, use: (recipient: Recipient) => unknown) {
+function chooseRecipient(reach: Reach, channel: Channel, title: string, onChosen: (recipient: Recipient) => unknown) {
   const recipients = recipientsFor(reach, channel);
   const nameOf = ({ person }: Recipient) => person ?? reach.company;
   const [first] = recipients;
   if (!first) throw new Error(t(channel === 'email' ? 'contact.noEmail' : 'contact.noPhone', { name: reach.company }));
   if (isBarred(reach, channel)) throw barred(nameOf(first));
-  if (recipients.length === 1) return use(first);
+  if (recipients.length === 1) return onChosen(first);
   const actions = recipients.map((recipient): SheetAction => {
     const label = nameOf(recipient);
     if (recipient.doNotContact) {
       return { label, icon: 'slash', detail: t('contact.doNotContact'), onPress: () => Promise.reject(barred(label)) };
     }
     const detail = dotted(recipient.kind === 'mobile' && t('contact.mobile'), recipient.address);
-    return { label, icon: recipient.person ? 'user' : 'briefcase', detail, onPress: () => use(recipient) };
+    return { label, icon: recipient.person ? 'user' : 'briefcase', detail, onPress: () => onChosen(recipient) };
   });
   show({ title, actions });
 }
