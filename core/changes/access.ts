@@ -37,7 +37,7 @@ export const hostAccountOf = (table: TableName, row: AnyRow) =>
 const isForViewer = ({ viewer }: Change, userIds: string[]) =>
   userIds.some((id) => viewer.team.has(id) || id === viewer.org.id);
 
-export async function mayRead(change: Change, table: TableName, row: AnyRow) {
+async function mayRead(change: Change, table: TableName, row: AnyRow) {
   if (isForViewer(change, await inheritedReaders(change, table, row))) return true;
   const host = hostAccountOf(table, row);
   return host !== null && isForViewer(change, await guestsOf(change, host));

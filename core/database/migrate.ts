@@ -1,11 +1,5 @@
 import { Migrator, type Kysely, type Migration } from 'kysely';
 
-export class NewerDatabaseError extends Error {
-  constructor() {
-    super('This database was written by a newer release. Upgrade to open it; nothing was changed.');
-  }
-}
-
 /** Applies what is missing of one numbered series of migrations, all or nothing. */
 export async function migrate<Schema>(db: Kysely<Schema>, series: string, migrations: Record<string, Migration['up']>) {
   const named = Object.fromEntries(Object.entries(migrations).map(([name, up]) => [name, { up }]));
@@ -15,6 +9,7 @@ export async function migrate<Schema>(db: Kysely<Schema>, series: string, migrat
     migrationLockTableName: 'migrationLock',
     provider: { getMigrations: async () => named },
   }).migrateToLatest();
-  if (error instanceof Error && error.message.includes('previously executed migration')) throw new NewerDatabaseError();
+  if (error instanceof Error && error.message.includes('previously executed migration'))
+    throw new Error('This database was written by a newer release. Upgrade to open it; nothing was changed.');
   if (error) throw error;
 }

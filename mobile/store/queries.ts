@@ -19,7 +19,7 @@ interface Answer {
 // Function names do not survive minification, so each query is numbered on first use.
 const queryNumbers = new Map<Call['query'], number>();
 
-export function keyOf({ query, args }: Call) {
+function keyOf({ query, args }: Call) {
   if (!queryNumbers.has(query)) queryNumbers.set(query, queryNumbers.size);
   return `${queryNumbers.get(query)} ${JSON.stringify(args)}`;
 }
