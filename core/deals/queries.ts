@@ -83,8 +83,6 @@ export async function summarisePipeline(reading: Reading, { sort: _, ...filter }
   };
 }
 
-export type PipelineSummary = Awaited<ReturnType<typeof summarisePipeline>>;
-
 /** How many deals a stage holds, whenever they closed. */
 export async function countDeals(reading: Reading, filter: DealFilter) {
   const { count } = await matchingDeals(reading, filter)

@@ -198,6 +198,33 @@ test('a manager filters the team’s deals, and her view is remembered', async (
   await app.shot('deal-history');
 });
 
+test('long names fit a narrow phone, and a wide window drags with a mouse', async ({ firm, phoneOf }) => {
+  const { stage, addDeal, stored } = await pipelineOf(firm);
+  const title = 'Replacement of the entire northern cold store racking system';
+  const deal = await addDeal(title, 'Prospect', { amount: '987654321.99', expectedClose: dateInDays(-400) });
+  const app = await phoneOf(firm.manager, { viewport: { width: 320, height: 640 } });
+  await app.tab('Pipeline');
+  await expect(card(app, title)).toBeInViewport({ ratio: 1 });
+  await app.shot('deals-narrow');
+  await card(app, title).click();
+  await expect(app.button('Won')).toBeInViewport({ ratio: 1 });
+  await app.shot('deal-narrow');
+  await app.tap('Back');
+
+  await app.page.setViewportSize({ width: 1280, height: 640 });
+  await expect(column(app, 'Negotiation')).toBeInViewport({ ratio: 0.99 });
+  await card(app, title).hover();
+  await app.page.mouse.down();
+  await expect(overlay(app)).toBeVisible();
+  const { x, y } = await centreOf(column(app, 'Negotiation'));
+  await app.page.mouse.move(x, y, { steps: 6 });
+  await app.page.mouse.up();
+  await expect(column(app, 'Negotiation')).toContainText(title);
+  await app.shot('deals-wide');
+  await app.sync();
+  expect(await stored(deal)).toMatchObject({ stageId: stage.Negotiation });
+});
+
 test('an admin adds, reorders and removes stages, and lists lost reasons', async ({ firm, phoneOf }) => {
   const { addDeal } = await pipelineOf(firm);
   await addDeal('Line upgrade', 'Prospect', { amount: '1000' });

@@ -30,6 +30,7 @@ export function DealBoard({ ownerId, filter: chosen, children }: BoardProps) {
   const stages = liveStages(viewer);
   const filter = useMemo(() => ({ ...chosen, ...(ownerId && { ownerIds: [ownerId] }) }), [chosen, ownerId]);
   const summary = useQuery(summarisePipeline, filter);
+  const sums = new Map(summary?.columns.map((column) => [column.stage.id, column]));
   const { chooseStage, moveTo, sheet } = useDealMoves();
 
   const window = useWindowDimensions();
@@ -80,7 +81,8 @@ export function DealBoard({ ownerId, filter: chosen, children }: BoardProps) {
                 stage={stage}
                 filter={filter}
                 width={columnWidth}
-                sums={summary?.columns.find((column) => column.stage.id === stage.id)}
+                count={sums.get(stage.id)?.count}
+                total={sums.get(stage.id)?.total}
                 isReached={index < Math.max(reached, columnsReached(0, layout))}
                 isTarget={drag?.target === index && stage.id !== drag.deal.stageId}
                 liftedId={drag?.deal.stageId === stage.id ? drag.deal.id : undefined}

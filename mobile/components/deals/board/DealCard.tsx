@@ -40,12 +40,9 @@ export interface CardHandlers {
 // A press that has counted as long no longer counts as a tap, so dropping a card does not also open it.
 const notATap = { onLongPress() {}, delayLongPress: LIFT_AFTER_MS - 60 };
 
-export const DealCard = memo(function DealCard({
-  deal,
-  isLifted,
-  onTouch,
-  onMenu,
-}: CardHandlers & { deal: ListedDeal; isLifted: boolean }) {
+type Props = CardHandlers & { deal: ListedDeal; isLifted: boolean };
+
+function Card({ deal, isLifted, onTouch, onMenu }: Props) {
   const navigation = useNavigation();
   return (
     <View className={`mx-2 mb-2 rounded-2xl border border-line bg-white ${isLifted ? 'opacity-30' : 'opacity-100'}`}>
@@ -62,4 +59,7 @@ export const DealCard = memo(function DealCard({
       </View>
     </View>
   );
-});
+}
+
+// Every move reads a column's deals afresh, and most have not changed. The handlers keep their identity.
+export const DealCard = memo(Card, (before, after) => JSON.stringify(before) === JSON.stringify(after));

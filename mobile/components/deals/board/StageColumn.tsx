@@ -1,5 +1,5 @@
 import type { DealFilter } from '@sales-crm/core/deals/filter';
-import { closedPeriod, filterOfKind, listDeals, type PipelineSummary } from '@sales-crm/core/deals/queries';
+import { closedPeriod, filterOfKind, listDeals } from '@sales-crm/core/deals/queries';
 import type { Stage } from '@sales-crm/core/deals/stageMoves';
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
@@ -47,13 +47,21 @@ const Cards = memo(function Cards({ stage, filter, liftedId, ...handlers }: Card
 
 interface Props extends CardsProps {
   width: number;
-  sums: PipelineSummary['columns'][number] | undefined;
+  count: number | undefined;
+  total: string | undefined;
   isTarget: boolean;
   /** A column reads and draws its cards only once it has come into view. */
   isReached: boolean;
 }
 
-export function StageColumn({ width, sums, isTarget, isReached, ...cards }: Props) {
+export const StageColumn = memo(function StageColumn({
+  width,
+  count = 0,
+  total,
+  isTarget,
+  isReached,
+  ...cards
+}: Props) {
   const { org } = useViewer();
   const { stage, filter } = cards;
   const detail =
@@ -72,10 +80,10 @@ export function StageColumn({ width, sums, isTarget, isReached, ...cards }: Prop
           {dotted(stage.name, detail)}
         </Text>
         <Text size="small" tone={isTarget ? 'brand-deep' : 'quiet'}>
-          {sums ? dotted(t('deals.count', { count: sums.count }), formatAmount(sums.total, org.currency)) : ' '}
+          {total ? dotted(t('deals.count', { count }), formatAmount(total, org.currency)) : ' '}
         </Text>
       </View>
       <View className="flex-1">{isReached && <Cards {...cards} />}</View>
     </View>
   );
-}
+});
