@@ -82,6 +82,7 @@ const stageMoves = ({ relatedType, relatedId }: TimelineSubject, search: string)
   where: [
     is(relatedType === 'deal' ? 'd.id' : 'd.accountId', relatedId),
     isLive('d'),
+    isLive('s'),
     matchesSearch('d.search', search),
   ],
   columns: {

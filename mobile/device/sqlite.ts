@@ -6,8 +6,10 @@ const MAX_STATEMENTS = 300;
 
 export async function connectPhoneSqlite(): Promise<SqliteConnection> {
   const sqlite = await openDatabaseAsync('sales-crm.db');
-  // The browser's file system cannot share memory between connections, which WAL needs.
-  const journal = Platform.OS === 'web' ? 'pragma locking_mode = exclusive' : 'pragma journal_mode = wal';
+  // A browser pays for each read and write of a file rather than for its size, so pages are large there.
+  // Its file system cannot share memory between connections, which WAL needs.
+  const journal =
+    Platform.OS === 'web' ? 'pragma page_size = 65536; pragma locking_mode = exclusive' : 'pragma journal_mode = wal';
   await sqlite.execAsync(
     `${journal}; pragma busy_timeout = 5000; pragma cache_size = -65536; pragma temp_store = memory`,
   );
