@@ -19,10 +19,8 @@ export const listTemplates = ({ db, org }: Reading) =>
     .orderBy('name')
     .execute();
 
-export type Template = Awaited<ReturnType<typeof listTemplates>>[number];
-
 /** Fills in one pass, so a name that holds braces stays as it is. With no person, the company is addressed. */
-export function fillTemplate(
+function fillTemplate(
   text: string,
   { user, org }: Pick<Viewer, 'user' | 'org'>,
   { person, company }: { person: string | null; company: string },

@@ -45,8 +45,6 @@ export async function listFieldHistory(reading: Reading, { table, id, field }: H
   }));
 }
 
-export type FieldChange = Awaited<ReturnType<typeof listFieldHistory>>[number];
-
 export async function changedFieldsOf(reading: Reading, { id }: { id: string }) {
   const rows = await changesOf(reading, id).select('field').distinct().orderBy('field').execute();
   return rows.map(({ field }) => field);

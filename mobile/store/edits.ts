@@ -5,13 +5,16 @@ import type { Edit } from '../data/LocalStore';
 import { showDone } from './toasts';
 import { currentWorkspace } from './workspace';
 
+const SEND_DELAY_MS = 150;
+
 export const newId = () => timeOrderedId(getRandomValues(new Uint8Array(16)));
 
 /** Saves edits on the phone, all or none, and sends them when it can. Throws the `Refusal` of a rule that says no. */
 export async function saveAll(edits: Edit[]) {
   const { store, loop } = currentWorkspace();
   await store.save(edits);
-  loop.nudge();
+  // The store has one connection, and the screen's own queries should have it first.
+  setTimeout(() => loop.nudge(), SEND_DELAY_MS);
 }
 
 /** Edits a record or, with no id, creates one. Returns its id. */

@@ -14,13 +14,21 @@ export function useViewer() {
   return viewer;
 }
 
+const COVER_DELAY_MS = 300;
+
 /** True outside any screen too, as in a sheet over the whole app. */
 function useIsShown() {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (notify: () => void) => {
-      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
-      return () => stops.forEach((stop) => stop?.());
+      let covering: ReturnType<typeof setTimeout> | undefined;
+      // Redrawing a screen as it is covered would hold up the one that the user is waiting for.
+      const onBlur = () => (covering = setTimeout(notify, COVER_DELAY_MS));
+      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', onBlur)];
+      return () => {
+        clearTimeout(covering);
+        stops.forEach((stop) => stop?.());
+      };
     },
     [navigation],
   );
