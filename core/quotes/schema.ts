@@ -32,9 +32,10 @@ export const quoteEventNames = [
 ] as const;
 export type QuoteEventName = (typeof quoteEventNames)[number];
 
-/** Quotes that still need their owner. */
-export const liveQuoteStatuses: readonly QuoteStatus[] = ['draft', 'pending_approval', 'sent'];
-export const isLiveQuote = ({ status }: { status: QuoteStatus }) => liveQuoteStatuses.includes(status);
+/** Quotes that still need their owner. An accepted one does until its order is made. */
+export const liveQuoteStatuses: readonly QuoteStatus[] = ['draft', 'pending_approval', 'sent', 'accepted'];
+export const isLiveQuote = ({ status, successorId }: { status: QuoteStatus; successorId: string | null }) =>
+  liveQuoteStatuses.includes(status) && successorId === null;
 
 export interface QuoteLine {
   id: string;

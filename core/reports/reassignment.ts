@@ -35,7 +35,12 @@ export async function previewReassignment({ db, org }: Reading, { table, ids, to
     moving.cases = await along('cases', link, 'ownerId', isIn(openCaseStatuses));
   }
   if (table === 'accounts' || table === 'deals')
-    moving.quotes = await along('quotes', link, 'ownerId', isIn(liveQuoteStatuses));
+    moving.quotes = await along(
+      'quotes',
+      link,
+      'ownerId',
+      sql`${isIn(liveQuoteStatuses)} and child."successorId" is null`,
+    );
   moving.tasks = await along('activities', table === 'accounts' ? link : 'relatedId', 'userId', sql`child.done = 0`);
   return moving;
 }
