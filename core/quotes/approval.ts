@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { derivedId } from '../changes/ids';
 import type { Row } from '../database/tables';
-import type { Viewer } from '../team/directory';
+import { escalationTo, type Viewer } from '../team/directory';
 import type { QuoteLine } from './schema';
 import { lessPercent } from './totals';
 
@@ -20,6 +20,13 @@ export const linesOverLimit = <Line extends Priced>(lines: readonly Line[], limi
 /** Anyone above the owner, or an admin. Only an admin decides her own. */
 export const mayDecide = ({ user, team }: Viewer, { ownerId, requesterId }: Pick<Quote, 'ownerId' | 'requesterId'>) =>
   user.role === 'admin' || (team.has(ownerId) && ownerId !== user.id && requesterId !== user.id);
+
+/** Whom to ask: the owner's manager or, when the request is that manager's own, whoever is above her. */
+export function approversOf(viewer: Viewer, ownerId: string, requesterId: string) {
+  const nearest = escalationTo(viewer, ownerId);
+  const isHerOwn = nearest.includes(requesterId) && viewer.users.get(requesterId)?.role !== 'admin';
+  return isHerOwn ? escalationTo(viewer, requesterId) : nearest;
+}
 
 /** What a user had before her when she acted. The server refuses the action if the quote no longer matches. */
 export function seenOf(quote: Quote) {

@@ -1,9 +1,8 @@
 import type { Change } from '../changes/Change';
 import { forbidden, invalid, Refusal } from '../changes/refusal';
 import type { Fields, Row } from '../database/tables';
-import { escalationTo } from '../team/directory';
 import { dateIn } from '../time/calendar';
-import { linesOverLimit, mayDecide, seenOf } from './approval';
+import { approversOf, linesOverLimit, mayDecide, seenOf } from './approval';
 import { recordEvent } from './events';
 import type { QuoteInput } from './input';
 import {
@@ -99,7 +98,7 @@ async function send(change: Change, quote: Quote) {
     return enterStatus(change, quote, fields.status, { ...frozen, ...fields });
   }
   const requesterId = quote.createdBy === viewer.user.id ? viewer.user.id : quote.ownerId;
-  await change.authority?.notify(escalationTo(viewer, requesterId), {
+  await change.authority?.notify(approversOf(viewer, quote.ownerId, requesterId), {
     title: `${nameOf(quote)} needs your approval`,
     body: `${viewer.user.name} offers ${frozen.parties.customer.name} more than ${viewer.org.discountApprovalPct}% off.`,
     data: { table: 'quotes', id: quote.id },

@@ -1,7 +1,9 @@
 import { seenOf } from '@sales-crm/core/quotes/approval';
+import { previewReassignment } from '@sales-crm/core/reports/reassignment';
 import { describe, expect, test } from 'vitest';
 import { dateInDays, daysAgo } from '../../demo/firm';
 import { lineOf, openShop } from '../support/quoting';
+import { readingOf } from '../support/reading';
 import { sharedServer } from '../support/sharedServer';
 
 const server = await sharedServer();
@@ -199,4 +201,29 @@ test('a colleague’s quote cannot be copied, revised or converted', async () =>
   for (const payload of [{ copyOfId: id }, { revisionOfId: id }, { kind: 'order', sourceQuoteId: id }]) {
     await expect(colleague.save('quotes', payload)).rejects.toThrow('not available');
   }
+});
+
+test('a request goes to the owner’s manager, unless she made it herself', async () => {
+  const reviseAndSend = async (user) =>
+    ask(user, await user.save('quotes', { revisionOfId: (await ask(manager, await pending(), 'sent')).id }), 'sent');
+  const timesTold = async (quote) => [(await toldOf(manager, quote)).length, (await toldOf(admin, quote)).length];
+  expect(await timesTold(await reviseAndSend(admin))).toEqual([1, 0]);
+  expect(await timesTold(await reviseAndSend(manager))).toEqual([0, 1]);
+});
+
+test('an accepted quotation is live until its order is made', async () => {
+  const shop = await newShop();
+  const accepted = async () => ask(shop.rep, await shop.draft({}, { status: 'sent' }), 'accepted');
+  const [waiting, ordered] = [await accepted(), await accepted()];
+  await shop.rep.save('quotes', { kind: 'order', sourceQuoteId: ordered.id });
+  await expect(shop.rep.remove('accounts', shop.account.id)).rejects.toThrow('while it has 1 live quote.');
+  const moving = { table: 'accounts', ids: [shop.account.id], toId: shop.colleague.id };
+  expect(await previewReassignment(await readingOf(server.services.db, shop.admin), moving)).toMatchObject({
+    quotes: 1,
+  });
+
+  await shop.admin.save('accounts', { ownerId: shop.colleague.id }, shop.account.id);
+  const order = await shop.colleague.save('quotes', { kind: 'order', sourceQuoteId: waiting.id });
+  expect(order).toMatchObject({ status: 'confirmed', ownerId: shop.colleague.id });
+  expect((await shop.admin.all('quotes')).find(({ id }) => id === ordered.id).ownerId).toBe(shop.rep.id);
 });
