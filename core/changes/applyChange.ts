@@ -60,6 +60,7 @@ async function reassign(change: Change, rules: AnyRules, row: AnyRow, ownerId: s
   if (ownerId !== row.ownerId) {
     if (change.viewer.user.role === 'rep') throw forbidden('Only a manager or an admin can reassign a record.');
     requireAssignable(change, ownerId);
+    rules.beforeReassign?.(change, row as never);
   }
   const saved = (await change.edit(rules.table, row as never, { ownerId })) as AnyRow;
   if (!change.authority || saved.ownerId === row.ownerId) return;

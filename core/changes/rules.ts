@@ -25,6 +25,8 @@ export interface TableRules<T extends TableName, Input extends z.ZodObject> {
   /** Throws a refusal if the record may not be restored. */
   beforeRestore?(change: Change, row: Row<T>): void | Promise<void>;
   afterDeleteOrRestore?(change: Change, row: Row<T>): Promise<void>;
+  /** Throws a refusal if the record may not change hands. */
+  beforeReassign?(change: Change, row: Row<T>): void;
   /** Runs on the server once the record has its new owner. */
   afterReassign?(change: Change, row: Row<T>, previousOwnerId: string): Promise<void>;
 }

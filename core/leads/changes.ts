@@ -36,5 +36,6 @@ export const leadRules = defineRules('leads', {
     return convertLead(change, await change.edit('leads', lead, fields), conversion);
   },
   beforeDelete: (_, lead) => refuseIfConverted(lead),
+  beforeReassign: (_, lead) => refuseIfConverted(lead),
   afterReassign: (change, lead, from) => handOverTasks(change, 'relatedId', lead.id, from, lead.ownerId),
 });

@@ -263,3 +263,11 @@ describe('reaching people', () => {
     expect(await rep.all('templates')).toMatchObject([template]);
   });
 });
+
+test('a reassignment that arrives after the conversion is refused, since it would leave the customer behind', async () => {
+  const { rep, colleague, admin } = await server.firm();
+  const lead = await rep.save('leads', { company: 'Acme' });
+  await rep.save('leads', converting({}), lead.id);
+  await expect(admin.save('leads', { ownerId: colleague.id }, lead.id)).rejects.toThrow('already converted');
+  expect(await admin.all('leads')).toMatchObject([{ ownerId: rep.id }]);
+});
