@@ -8,10 +8,12 @@ import type { ServerDatabase } from '../database/tables';
 export const isReader = ({ team, org }: Viewer, userId: string) => userId === org.id || team.has(userId);
 
 /** A row as this viewer may have it: a user's whereabouts are for her and those above her. */
-export const redacted = ({ team }: Viewer, table: TableName, row: AnyRow): AnyRow =>
-  table === 'users' && !team.has(row.id)
-    ? { ...row, lastLat: null, lastLng: null, lastLocationAt: null, lastSyncAt: null }
-    : row;
+export function redacted({ team }: Viewer, table: TableName, row: AnyRow): AnyRow {
+  if (table === 'users' && !team.has(row.id))
+    return { ...row, lastLat: null, lastLng: null, lastLocationAt: null, lastSyncAt: null };
+  if (table === 'activities' && !team.has(row.createdBy as string)) return { ...row, lat: null, lng: null };
+  return row;
+}
 
 /** Those of some records that the viewer may see now. */
 export async function stillVisible(db: ServerDatabase, viewer: Viewer, records: RecordRef[]) {

@@ -99,3 +99,12 @@ test('a sync is recorded at most once a minute', async () => {
   await rep.sync();
   expect(Date.parse((await lastSync()) ?? '') - Date.parse(first ?? '')).toBeGreaterThan(60_000);
 });
+
+test('a check-in’s coordinates are seen by its author and those above her', async () => {
+  const { rep, manager, admin } = await server.firm();
+  const { id: relatedId } = await rep.save('accounts', { name: 'Acme Tools' });
+  const place = { lat: 53.8, lng: -1.55 };
+  await manager.save('activities', { type: 'visit', title: 'Visit', relatedType: 'account', relatedId, ...place });
+  for (const user of [manager, admin]) expect(await user.all('activities')).toMatchObject([place]);
+  expect(await rep.all('activities')).toMatchObject([{ title: 'Visit', lat: null, lng: null }]);
+});
