@@ -3,6 +3,7 @@ import { readTypedDecimal } from '@sales-crm/core/money/typedDecimal';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
+import { SystemDateFormat } from '../device/systemDates';
 import { t } from './i18n';
 
 export const locale = getLocales()[0].languageTag;
@@ -39,10 +40,10 @@ const decimalMark = formatNumber(1.5).includes(',') ? ',' : '.';
 export const decimalToTyped = (decimal: string) => decimal.replace('.', decimalMark);
 export const typedToDecimal = (typed: string) => readTypedDecimal(typed, decimalMark);
 
-const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
-const fullDateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
-const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: 'long' });
-const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
+const dayFormat = new SystemDateFormat(locale, { day: 'numeric', month: 'short' });
+const fullDateFormat = new SystemDateFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+const weekdayFormat = new SystemDateFormat(locale, { weekday: 'long' });
+const timeFormat = new SystemDateFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
 /** A date or an instant's day, with its year unless that is this year. A date never shifts with the time zone. */
 export function formatDate(value: string) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Lens } from '@sales-crm/core/reports/lens';
 import type { Slice } from '@sales-crm/core/reports/records';
 import { parseISO } from 'date-fns/parseISO';
+import { SystemDateFormat } from '../../device/systemDates';
 import { formatAmount, formatNumber, locale } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
@@ -15,9 +16,9 @@ const SCALES = [
 
 const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
 const monthFormats = {
-  short: new Intl.DateTimeFormat(locale, { month: 'short' }),
-  long: new Intl.DateTimeFormat(locale, { month: 'long' }),
-  full: new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric' }),
+  short: new SystemDateFormat(locale, { month: 'short' }),
+  long: new SystemDateFormat(locale, { month: 'long' }),
+  full: new SystemDateFormat(locale, { month: 'long', year: 'numeric' }),
 };
 
 export const formatRate = (rate: number | null) => (rate === null ? DASH : percentFormat.format(rate));
