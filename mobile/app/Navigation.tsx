@@ -11,6 +11,7 @@ import { keepForOffline } from '../device/keepForOffline';
 import { t } from '../i18n/i18n';
 import { colors } from '../theme/theme';
 import { Companions } from './Companions';
+import { InertWhileCovered } from './InertWhileCovered';
 import { LaterScreen, loadScreens } from './LaterScreen';
 import { stackLinks, tabLinks } from './links';
 import type { Routes } from './routes';
@@ -32,9 +33,11 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const stackOptions = { headerShown: false, cardStyle: { flex: 1 }, detachPreviousScreen: false };
 
 const guarded = ({ children }: { children: ReactNode }) => (
-  <CrashGuard>
-    <Suspense fallback={<ListSkeleton />}>{children}</Suspense>
-  </CrashGuard>
+  <InertWhileCovered>
+    <CrashGuard>
+      <Suspense fallback={<ListSkeleton />}>{children}</Suspense>
+    </CrashGuard>
+  </InertWhileCovered>
 );
 
 function Tabs() {
