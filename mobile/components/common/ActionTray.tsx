@@ -14,9 +14,9 @@ export interface TrayAction {
 /** The lavender tray of round actions under a record's name. */
 export function ActionTray({ actions }: { actions: TrayAction[] }) {
   return (
-    <View className="flex-row flex-wrap justify-evenly gap-y-2 rounded-3xl bg-tray px-1 py-3">
+    <View className="flex-row flex-wrap justify-evenly gap-y-2 rounded-3xl bg-tray py-3">
       {actions.map(({ label, icon, ...handlers }) => (
-        <Tap key={label} aria-label={label} className="min-w-12 items-center gap-1" {...handlers}>
+        <Tap key={label} aria-label={label} className="min-w-11 items-center gap-1" {...handlers}>
           <View className="h-11 w-11 items-center justify-center rounded-full bg-brand">
             <Icon name={icon} color="white" />
           </View>

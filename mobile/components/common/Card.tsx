@@ -96,7 +96,7 @@ export function Figures({ figures }: { figures: { label: string; value: string; 
   return (
     <View className="flex-row flex-wrap rounded-2xl border border-line bg-white p-1">
       {figures.map(({ label, value, onPress }) => {
-        const box = 'min-w-24 grow items-center p-2';
+        const box = 'min-w-20 grow items-center px-1 py-2';
         const content = (
           <>
             <Text strong>{value}</Text>

@@ -7,6 +7,9 @@ import { IconButton } from './Button';
 import { FailedNotice } from './SyncMarks';
 import { Text } from './Text';
 
+// A longer title is set smaller, so that a small phone shows all of it.
+const LONG_TITLE = 32;
+
 /** Goes back or, on a screen opened by a link, home. */
 export function useGoBack() {
   const navigation = useNavigation();
@@ -40,10 +43,10 @@ export function Page({ title, subtitle, recordId, actions, footer, scrolls = tru
               <Text
                 role="heading"
                 aria-level={1}
-                size="title"
+                size={title.length > LONG_TITLE ? 'body' : 'title'}
                 strong
                 tone={recordId ? 'ink' : 'brand'}
-                numberOfLines={3}
+                numberOfLines={4}
                 className="text-center"
               >
                 {title}

@@ -19,7 +19,7 @@ export function TopRow({ onBand, children }: { onBand?: boolean; children: React
   const { user } = useViewer();
   const unread = useUnread().length;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="w-full max-w-content flex-row items-center gap-2 self-center">
       <Tap aria-label={t('common.menu')} onPress={() => navigation.navigate('Menu')}>
         <Avatar name={user.name} onBand={onBand} />
       </Tap>
