@@ -17,7 +17,7 @@ export function ActionTray({ actions }: { actions: TrayAction[] }) {
     <View className="flex-row flex-wrap justify-evenly gap-y-2 rounded-3xl bg-tray py-3">
       {actions.map(({ label, icon, ...handlers }) => (
         <Tap key={label} aria-label={label} className="min-w-11 items-center gap-1" {...handlers}>
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-brand">
+          <View className="h-10 w-10 items-center justify-center rounded-full bg-brand">
             <Icon name={icon} color="white" />
           </View>
           <Text size="caption" tone="brand">

@@ -145,7 +145,7 @@ export function MenuRow({
   onPress(): unknown;
 }) {
   return (
-    <Tap aria-label={label} onPress={onPress} className="min-h-12 flex-row items-center gap-4">
+    <Tap aria-label={label} onPress={onPress} className="min-h-12 flex-row items-center gap-4 py-1">
       <IconDisc name={icon} />
       <View className="flex-1">
         <Text>{label}</Text>

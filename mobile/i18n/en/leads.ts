@@ -1,6 +1,6 @@
 export const leads = {
   title: 'Leads',
-  searchHint: 'Company, person, phone or e-mail',
+  searchHint: 'Name, phone or e-mail',
   empty: 'No leads yet – add your first',
   add: 'Add lead',
   newTitle: 'New lead',
