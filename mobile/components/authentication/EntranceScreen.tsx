@@ -36,7 +36,8 @@ export function EntranceScreen() {
   const { form, submit } = useForm<FieldValues, FieldValues>(schema, {
     address,
     currency: getLocales()[0].currencyCode ?? 'USD',
-    timeZone: getCalendars()[0].timeZone ?? undefined,
+    // A phone may name a zone that its polyfill lacks, such as `GMT`, and the form has no field to show that error.
+    timeZone: registration.shape.timeZone.safeParse(getCalendars()[0].timeZone).data,
   });
   const enter = submit(({ address: server, ...values }) => signIn(server as string, way, values));
   return (
