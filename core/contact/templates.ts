@@ -20,7 +20,7 @@ export const listTemplates = ({ db, org }: Reading) =>
     .execute();
 
 /** Fills in one pass, so a name that holds braces stays as it is. With no person, the company is addressed. */
-function fillTemplate(
+export function fillTemplate(
   text: string,
   { user, org }: Pick<Viewer, 'user' | 'org'>,
   { person, company }: { person: string | null; company: string },
