@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 import { RepScreen } from '../components/oversight/RepScreen';
-import ColumnPlot from '../components/reports/ColumnPlot';
+import { ColumnPlot } from '../components/reports/ColumnPlot';
 import { ReportsScreen } from '../components/reports/ReportsScreen';
 import { save } from '../store/edits';
 import { colors } from '../theme/theme';

@@ -82,7 +82,7 @@ test('a deactivated rep’s phone is wiped, and her unsent edit goes through on 
 
   await rep.page.context().unroute('**/*');
   await rep.page.reload();
-  await rep.sees('Your account has been deactivated. Ask your admin.');
+  await rep.sees('Your account has been deactivated. Ask your admin.', 'I have an invite code');
 
   await admin.tap('Reactivate');
   await admin.field('Reports to').selectOption({ label: 'Export Manager' });
