@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
 import { Suspense, useEffect, type ReactNode } from 'react';
 import { CrashGuard } from '../components/common/CrashGuard';
+import { Inert } from '../components/common/Inert';
 import { TabBar } from '../components/common/TabBar';
 import { ListSkeleton } from '../components/skeletons/ListSkeleton';
 import { TodayScreen } from '../components/today/TodayScreen';
@@ -11,7 +12,6 @@ import { keepForOffline } from '../device/keepForOffline';
 import { t } from '../i18n/i18n';
 import { colors } from '../theme/theme';
 import { Companions } from './Companions';
-import { InertWhileCovered } from './InertWhileCovered';
 import { LaterScreen, loadScreens } from './LaterScreen';
 import { stackLinks, tabLinks } from './links';
 import type { Routes } from './routes';
@@ -31,6 +31,8 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 
 // In a browser, a screen scrolls only with `flex`, and a covered list keeps its place only while attached.
 const stackOptions = { headerShown: false, cardStyle: { flex: 1 }, detachPreviousScreen: false };
+
+const InertWhileCovered = ({ children }: { children: ReactNode }) => <Inert when={!useIsFocused()}>{children}</Inert>;
 
 const guarded = ({ children }: { children: ReactNode }) => (
   <InertWhileCovered>

@@ -71,9 +71,7 @@ export function ChangesScreen() {
             />
           )}
           <ChartCard title={t('oversight.changes.since', { date: formatDate(changes.startDate) })}>
-            <View aria-hidden>
-              <Columns columns={rows.map(({ column }) => column)} />
-            </View>
+            <Columns columns={rows.map(({ column }) => column)} />
             <View>
               {rows.map(({ row, column }) => (
                 <FigureRow key={column.key} {...row} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../common/Icon';
+import { Inert } from '../common/Inert';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import { ColumnPlot, type Segment } from './ColumnPlot';
@@ -46,7 +47,7 @@ export function Columns({ columns }: { columns: Column[] }) {
         className="pointer-events-none absolute left-0 right-0 top-0 overflow-hidden border-b border-line"
         style={{ height: height + 1 }}
       >
-        {width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={height} />}
+        <Inert>{width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={height} />}</Inert>
       </View>
       <View className="flex-row">
         {columns.map(({ key, spoken, mark, label, text, icon, onPress }) => (
