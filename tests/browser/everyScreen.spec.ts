@@ -1,8 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { randomUUID } from 'node:crypto';
+import { createRequire } from 'node:module';
+import { uploadFile } from '../../demo/importing';
 import { seedDemo } from '../../demo/seed';
-import { stackLinks, tabLinks } from '../../mobile/app/links';
 import { expect, test } from '../support/browser';
+
+// mobile/ is CommonJS, which Playwright compiles only when it is required.
+const { stackLinks, tabLinks } = createRequire(import.meta.url)('../../mobile/app/links.ts');
 
 const LONG_NAME = 'Internationale Spezialmaschinenbaugesellschaft Süd-West GmbH';
 const WIDTHS = [320, 1280, 390];
@@ -17,7 +21,8 @@ const TABLES = {
 
 /** Each screen's link, pointed at a record with a 60-character name where it needs one. */
 async function linksInto({ admin, rep }) {
-  const ids = { rep: rep.id, member: rep.id };
+  const upload = await uploadFile(admin, 'leads', `Company,Phone\n${LONG_NAME},+49 711 555 0100\n`);
+  const ids = { rep: rep.id, member: rep.id, imports: upload.id };
   for (const [path, table] of Object.entries(TABLES)) {
     const live = (await rep.all(table)).filter((row) => !row.deletedAt && !row.closedAt && row.status !== 'converted');
     const record = live.find(({ status }) => status === 'draft') ?? live[0];
@@ -59,7 +64,8 @@ async function faultsOf(app, name, link, state) {
   }
   const { violations } = await new AxeBuilder({ page: app.page }).analyze();
   for (const { id, impact, nodes } of violations) {
-    if (impact === 'serious' || impact === 'critical') faults.push(`${name}: ${id} ${nodes[0].html.slice(0, 160)}`);
+    if (impact !== 'serious' && impact !== 'critical') continue;
+    faults.push(...nodes.map(({ html, failureSummary }) => `${name}: ${id} ${html.slice(0, 120)} ${failureSummary}`));
   }
   return faults;
 }
