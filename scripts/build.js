@@ -39,7 +39,7 @@ async function finishWebBuild() {
   const files = kept.map((file) => encodeURI(`/${relative('dist/web', file).replaceAll(sep, '/')}`));
   const version = createHash('sha256').update(files.join()).digest('hex');
   writeFileSync(worker, `const BUILD = ${JSON.stringify({ version, files })};\n${readFileSync(worker, 'utf8')}`);
-  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } };
   const compress = async (file) => {
     writeFileSync(`${file}.gz`, await promisify(gzip)(readFileSync(file)));
     writeFileSync(`${file}.br`, await promisify(brotliCompress)(readFileSync(file), brotli));
