@@ -37,9 +37,16 @@ function FacetChip({ inUse = [], ...chip }: FacetProps) {
   return values.length > 0 && <MenuChip {...chip} options={options} />;
 }
 
-export function CustomerChips({ view, onChange }: { view: CustomerView; onChange(view: Partial<CustomerView>): void }) {
+interface Props {
+  view: CustomerView;
+  /** Finding the industries and tags reads every customer, so it waits for the list's first page. */
+  isListShown: boolean;
+  onChange(view: Partial<CustomerView>): void;
+}
+
+export function CustomerChips({ view, isListShown, onChange }: Props) {
   const viewer = useViewer();
-  const facets = useQuery(customerFacets, {});
+  const facets = useQuery(customerFacets, isListShown ? {} : null);
   const owners = [...viewer.users.values()].filter(({ id }) => viewer.team.has(id) || id === view.ownerId);
   async function sortBy(sort: CustomerView['sort']) {
     const here = sort === 'distance' ? await currentPosition() : null;

@@ -27,7 +27,7 @@ export function CustomerListScreen() {
       title={dotted(t('customers.title'), count !== undefined && formatNumber(count))}
       control={<SearchBox hint={t('customers.searchHint')} onSearch={setSearch} />}
     >
-      <CustomerChips view={view} onChange={setView} />
+      <CustomerChips view={view} isListShown={list.rows !== undefined} onChange={setView} />
       <PagedList
         list={list}
         empty={
