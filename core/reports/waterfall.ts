@@ -32,10 +32,14 @@ const firstEdit = <Value>(field: string, start: string, value: Expression<Value>
 
 const earlierValue = sql<string>`edit."fromValue"`;
 
-/** Moves are read from `stageChanges`, which a phone writes itself, so a deal closed offline counts at once. */
+/**
+ * Moves are read from `stageChanges`, which a phone writes itself, so a deal closed offline counts at once.
+ * An undone move is left out; one hidden only by its deal's deletion still happened.
+ */
 const wasOpen = (reading: Reading, start: string) => sql<SqlBool>`(deals."stageEnteredAt" < ${start} or coalesce((
     select move."fromStageId" from "stageChanges" as move
-    where move."dealId" = deals.id and move.at >= ${start} and move."deletedAt" is null order by move.at limit 1
+    where move."dealId" = deals.id and move.at >= ${start}
+      and (move."deletedAt" is null or move."deletedWith" is not null) order by move.at limit 1
   ), deals."stageId") in (${sql.join(reading.stages.flatMap(({ id, kind }) => (kind === 'open' ? id : [])))}))`;
 
 /**
