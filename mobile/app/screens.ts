@@ -42,7 +42,7 @@ import { ReportsScreen } from '../components/reports/ReportsScreen';
 import { SearchScreen } from '../components/search/SearchScreen';
 import { OrganisationScreen } from '../components/settings/OrganisationScreen';
 import { PasswordScreen } from '../components/settings/PasswordScreen';
-import { ProfileScreen } from '../components/settings/ProfileScreen';
+import { OwnDetailsScreen } from '../components/settings/OwnDetailsScreen';
 import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { StagesScreen } from '../components/stages/StagesScreen';
 import { SyncScreen } from '../components/sync/SyncScreen';
@@ -124,7 +124,7 @@ export const screens: Screens = {
 
   // Team, settings and sync
   Settings: SettingsScreen,
-  Profile: ProfileScreen,
+  Profile: OwnDetailsScreen,
   Password: PasswordScreen,
   Organisation: OrganisationScreen,
   Team: TeamScreen,

@@ -9,7 +9,7 @@ import { useRecordForm } from '../common/useForm';
 
 const profileInput = userInput.pick({ name: true, phone: true });
 
-export function ProfileScreen() {
+export function OwnDetailsScreen() {
   const { user, users } = useViewer();
   const { form, saveThen } = useRecordForm('users', profileInput, user);
   return (
