@@ -11,6 +11,12 @@ async function holdsAmounts({ db, viewer }: Change) {
   return false;
 }
 
+async function requirePhoneZone({ now }: Change, zone: string) {
+  const known = (await import('../time/phoneZones')).zoneForPhones(zone, now);
+  if (!known) throw invalid('Phones do not know this time zone. Choose one such as Europe/Berlin.', 'timeZone');
+  return known;
+}
+
 export const organisationRules = defineRules('organisations', {
   input: organisationInput,
   create() {
@@ -20,7 +26,8 @@ export const organisationRules = defineRules('organisations', {
     if (input.currency && input.currency !== org.currency && (await holdsAmounts(change))) {
       throw invalid('The currency cannot change once a deal or quote exists.', 'currency');
     }
-    await change.edit('organisations', org, input);
+    const zone = change.authority && input.timeZone && { timeZone: await requirePhoneZone(change, input.timeZone) };
+    await change.edit('organisations', org, { ...input, ...zone });
   },
   beforeDelete() {
     throw forbidden('An organisation cannot be deleted.');

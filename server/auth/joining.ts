@@ -4,6 +4,7 @@ import type { Row } from '@sales-crm/core/database/tables';
 import { defaultStages } from '@sales-crm/core/deals/schema';
 import type { inviteAcceptance, registration } from '@sales-crm/core/team/credentials';
 import type { Viewer } from '@sales-crm/core/team/directory';
+import { zoneForPhones } from '@sales-crm/core/time/phoneZones';
 import type { z } from 'zod';
 import type { ServerDatabase, ServerTables } from '../database/tables';
 import { HttpError } from '../http/errors';
@@ -31,11 +32,12 @@ const founder = (orgId: string, userId: string, currency: string): Viewer => ({
 });
 
 export async function registerOrganisation({ writer }: Services, form: z.output<typeof registration>) {
-  const { organisationName, currency, timeZone, name, email } = form;
+  const { organisationName, currency, name, email } = form;
   const [orgId, userId, passwordHash] = [randomUUID(), randomUUID(), await hash(form.password)];
   await writer.submit(orgId, async (transaction) => {
     await saveCredentials(transaction.db, { userId, orgId, email, passwordHash });
     await transaction.change(founder(orgId, userId, currency), randomUUID(), transaction.now, async (change) => {
+      const timeZone = form.timeZone && zoneForPhones(form.timeZone, change.now);
       await change.insert('organisations', orgId, { name: organisationName, currency, timeZone });
       await change.insert('users', userId, { name: name ?? email.split('@')[0], email, role: 'admin' });
       for (const [order, stage] of defaultStages.entries())

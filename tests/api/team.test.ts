@@ -103,3 +103,16 @@ test('a refused transfer deactivates no one, and a manager transfers only within
   await manager.save('users', { transferToId: colleague.id }, rep.id);
   expect(idsOf(await colleague.all('leads'))).toEqual([lead.id]);
 });
+
+test.each([
+  ['europe/berlin', 'Europe/Berlin'],
+  ['US/Eastern', 'America/New_York'],
+  ['GMT', 'UTC'],
+  ['America/Coyhaique', 'Etc/GMT+3'],
+])('the zone %s is held as %s, which phones can compute, from registering and from settings', async (given, held) => {
+  const { admin } = await server.firm({ timeZone: given });
+  const [org] = await admin.all('organisations');
+  expect(org.timeZone).toBe(held);
+  await admin.save('organisations', { timeZone: 'Asia/Tokyo' }, org.id);
+  expect(await admin.save('organisations', { timeZone: given }, org.id)).toMatchObject({ timeZone: held });
+});

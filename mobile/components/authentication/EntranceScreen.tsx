@@ -28,6 +28,12 @@ const WAYS = {
   'reset-password': { schema: passwordReset, title: 'auth.resetTitle', button: 'auth.reset', link: 'auth.forgot' },
 } as const;
 
+/** The form has no field for the zone, so one that this device or an older server lacks must not stop it. */
+async function ownZone() {
+  const zone = registration.shape.timeZone.safeParse(getCalendars()[0].timeZone).data;
+  return zone && (await import('@sales-crm/core/time/phoneZones')).zoneForPhones(zone, new Date().toISOString());
+}
+
 /** Signs in, joins by invite, creates an organisation or resets a password. What was typed carries over from one to another. */
 export function EntranceScreen() {
   const [way, setWay] = useState<WayIn>('login');
@@ -36,10 +42,10 @@ export function EntranceScreen() {
   const { form, submit } = useForm<FieldValues, FieldValues>(schema, {
     address,
     currency: getLocales()[0].currencyCode ?? 'USD',
-    // A phone may name a zone that its polyfill lacks, such as `GMT`, and the form has no field to show that error.
-    timeZone: registration.shape.timeZone.safeParse(getCalendars()[0].timeZone).data,
   });
-  const enter = submit(({ address: server, ...values }) => signIn(server as string, way, values));
+  const enter = submit(async ({ address: server, ...values }) =>
+    signIn(server as string, way, way === 'register' ? { ...values, timeZone: await ownZone() } : values),
+  );
   return (
     <FormProvider {...form}>
       <EntranceFrame title={t(WAYS[way].title)}>
