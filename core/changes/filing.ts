@@ -32,6 +32,7 @@ export const filing: Record<TableName, Filing> = {
   contacts: { noun: 'contact', parent: under('accounts', 'accountId') },
   deals: { noun: 'deal', ...ownedUnderAccount },
   stageChanges: { noun: 'stage change', parent: under('deals', 'dealId') },
+  handovers: { noun: 'handover', holders: ['userId'] },
   quotes: { noun: 'quote', ...ownedUnderAccount },
   quoteEvents: { noun: 'quote event', parent: under('quotes', 'quoteId') },
   logos: { noun: 'logo' },

@@ -4,7 +4,7 @@ import { activities } from '../activities/schema';
 import { caseComments, cases } from '../cases/schema';
 import { templates } from '../contact/schema';
 import { customFields } from '../customFields/schema';
-import { deals, stageChanges, stages } from '../deals/schema';
+import { deals, handovers, stageChanges, stages } from '../deals/schema';
 import { fieldChanges } from '../history/schema';
 import { leads } from '../leads/schema';
 import { products } from '../products/schema';
@@ -27,6 +27,7 @@ const tables = {
   contacts,
   deals,
   stageChanges,
+  handovers,
   quotes,
   quoteEvents,
   logos,

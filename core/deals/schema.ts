@@ -97,3 +97,19 @@ export const stageChanges = defineTable({
   at: column.text(),
   previous: derived(column.json<Standing | null>(null)),
 });
+
+/**
+ * What a user's waterfall keeps of a deal that passed from her, at `createdAt`, to someone else. It names neither the
+ * deal, its customer nor its new owner, since the deal may have left her sight and her manager's.
+ */
+export const handovers = defineTable({
+  dealId: column.text(),
+  userId: column.text(),
+  amount: column.money(),
+  /** When the deal was made, if she was its first owner. */
+  madeAt: column.optionalText(),
+  /** Its amount when the week of the handover began, if it was in her pipeline then. */
+  weekOpening: column.optionalText(),
+  monthOpening: column.optionalText(),
+  quarterOpening: column.optionalText(),
+});

@@ -9,7 +9,7 @@ import { fromMinorUnits } from '../money/amounts';
 import { rowCount, totalOf, weightOf } from './arithmetic';
 import { lensInput } from './lens';
 import * as sets from './sets';
-import { dealsInStep, earlierCloseDate, slippedDeals, steps } from './waterfall';
+import { dealsInStep, departures, earlierCloseDate, slippedDeals, steps } from './waterfall';
 
 const dealFigures = [
   'open',
@@ -115,6 +115,8 @@ export type Listed = { id: string; recordId: string; title: string; ownerId: str
       relatedId: string | null;
       customer: string | null;
     }
+  /** A deal that has gone where the user cannot see it. It has no title, and `ownerId` is who last held it. */
+  | { table: 'handovers'; amount: string }
   | { table: 'leads'; status: LeadStatus }
   | { table: 'cases'; customer: string | null; priority: Priority }
 );
@@ -122,43 +124,54 @@ export type Listed = { id: string; recordId: string; title: string; ownerId: str
 const customerOf = (table: string) =>
   sql<string | null>`(select name from accounts where id = ${sql.ref(`${table}.accountId`)})`.as('customer');
 
-async function listDeals(reading: Reading, slice: Slice, { limit, offset }: Page): Promise<Listed[]> {
-  // The page is cut first, so that only its own deals are looked up.
-  const page = reading.db
-    .selectFrom(dealEntries(reading, slice))
-    .selectAll()
-    .orderBy('units', 'desc')
-    .orderBy('id')
-    .limit(limit)
-    .offset(offset);
+async function lookUpDeals(reading: Reading, slice: Slice, ids: string[]) {
   const rows = await reading.db
-    .selectFrom(page.as('page'))
-    .innerJoin('deals', 'deals.id', 'page.dealId')
-    .select([
-      'page.id',
-      'page.units',
-      'deals.id as recordId',
-      'title',
-      'ownerId',
-      'stageId',
-      'lostReason',
-      customerOf('deals'),
-    ])
+    .selectFrom('deals')
+    .where('id', 'in', ids)
+    .select(['id as recordId', 'title', 'ownerId', 'stageId', 'lostReason', customerOf('deals')])
     .select(['closedAt', 'expectedClose', 'nextStepAt', 'stageEnteredAt', 'lastContactAt', 'closeDatePushes'])
     .select((eb) => [
       eb.fn.coalesce('closedAt', 'expectedClose').as('date'),
       (slice.figure === 'slipped' ? earlierCloseDate(reading, slice) : sql<null>`null`).as('slippedFrom'),
     ])
-    .orderBy('page.units', 'desc')
-    .orderBy('page.id')
     .execute();
   const risksOf = riskJudge(reading);
-  return rows.map(({ units, ...row }) => ({
+  return rows.map((row) => ({
     ...row,
-    table: 'deals',
-    amount: fromMinorUnits(units, reading.org.currency),
+    table: 'deals' as const,
     risks: risksOf(row, reading.stages.find(({ id }) => id === row.stageId) ?? { idleDays: null }),
   }));
+}
+
+async function lookUpDepartures(reading: Reading, slice: Slice, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await departures(reading, slice)
+    .where('dealId', 'in', ids)
+    .select(['dealId as recordId', 'userId as ownerId', 'createdAt as date'])
+    .execute();
+  return rows.map((row) => ({ ...row, table: 'handovers' as const, title: '' }));
+}
+
+async function listDeals(reading: Reading, slice: Slice, { limit, offset }: Page): Promise<Listed[]> {
+  // The page is cut first, so that only its own deals are looked up.
+  const entries = await reading.db
+    .selectFrom(dealEntries(reading, slice))
+    .selectAll()
+    .orderBy('units', 'desc')
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  if (entries.length === 0) return [];
+  const ids = entries.map(({ dealId }) => dealId);
+  const held = await lookUpDeals(reading, slice, ids);
+  const gone = ids.filter((id) => !held.some(({ recordId }) => recordId === id));
+  const found = [...held, ...(await lookUpDepartures(reading, slice, gone))];
+  return entries.flatMap(({ id, dealId, units }) =>
+    found
+      .filter(({ recordId }) => recordId === dealId)
+      .map((row) => ({ ...row, id, amount: fromMinorUnits(units, reading.org.currency) })),
+  );
 }
 
 /** The records behind a figure: deals by value, work that waits from the oldest, anything else from the newest. */

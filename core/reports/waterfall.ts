@@ -42,43 +42,100 @@ const wasOpen = (reading: Reading, start: string) => sql<SqlBool>`(deals."stageE
       and (move."deletedAt" is null or move."deletedWith" is not null) order by move.at limit 1
   ), deals."stageId") in (${sql.join(reading.stages.flatMap(({ id, kind }) => (kind === 'open' ? id : [])))}))`;
 
-/**
- * Each deal that was in the scope's pipeline during the period, with how it came in and how it went out.
- * It reads other teams' deals to find those that left, so it is for the phone, which holds only what its user may see.
- */
-function flows(reading: Reading, lens: Lens) {
-  const { start } = rangeOf(reading, lens);
-  const people = sql.join(peopleIn(reading, lens.scope));
+/** Stored decimals have all of the currency's places. */
+const asUnits = (decimal: Expression<string | null>) => sql<number>`cast(replace(${decimal}, '.', '') as bigint)`;
+
+/** Where a deal stood at `start`, or when it was made if that is later: whose it was, how it counts, and its amount. */
+function beginning(reading: Reading, start: string) {
   const wasDeleted = firstEdit('deletedAt', start, sql<number>`case when ${earlierValue} is null then 0 else 1 end`);
-  const earlierAmount = firstEdit('amount', start, sql<number>`cast(replace(${earlierValue}, '.', '') as bigint)`);
-  const cameIn = sql<Step>`case
-    when coalesce(${firstEdit('ownerId', start, earlierValue)}, deals."ownerId") not in (${people}) then 'movedIn'
-    when deals."createdAt" >= ${start} then 'new'
-    when ${wasOpen(reading, start)} and coalesce(${wasDeleted}, 0) = 0 then 'opening'
-    else 'reopened' end`;
+  return {
+    ownerId: sql<string>`coalesce(${firstEdit('ownerId', start, earlierValue)}, deals."ownerId")`,
+    origin: sql<Step>`case
+      when deals."createdAt" >= ${start} then 'new'
+      when ${wasOpen(reading, start)} and coalesce(${wasDeleted}, 0) = 0 then 'opening'
+      else 'reopened' end`,
+    units: sql<number>`coalesce(${firstEdit('amount', start, asUnits(earlierValue))}, deals.amount)`,
+  };
+}
+
+const dealsLiveSince = ({ db }: Reading, start: string) =>
+  db
+    .selectFrom('deals')
+    .where(sql<SqlBool>`coalesce("closedAt", ${start}) >= ${start} and coalesce("deletedAt", ${start}) >= ${start}`);
+
+/** How each deal began the period, from which the server writes its handover. */
+export function dealOrigins(reading: Reading, start: string) {
+  const { ownerId, origin, units } = beginning(reading, start);
+  return dealsLiveSince(reading, start).select([
+    'id',
+    ownerId.as('firstOwnerId'),
+    origin.as('origin'),
+    units.as('earlier'),
+  ]);
+}
+
+/** The deals that are the scope's now, each with how it came into the period's pipeline and how it went out. */
+function heldFlows(reading: Reading, lens: Lens) {
+  const { start } = rangeOf(reading, lens);
+  const people = peopleIn(reading, lens.scope);
+  const { ownerId, origin, units } = beginning(reading, start);
+  const cameIn = sql<Step>`case when ${ownerId} not in (${sql.join(people)}) then 'movedIn' else ${origin} end`;
   const wentOut = sql<Step>`case
-    when deals."ownerId" not in (${people}) then 'movedOut'
     when deals."deletedAt" is not null then 'deleted'
     when deals."closedAt" is null then 'today'
     when deals."lostReason" is null then 'won'
     else 'lost' end`;
+  return dealsLiveSince(reading, start)
+    .where('ownerId', 'in', people)
+    .select(['id', 'amount', units.as('earlier'), cameIn.as('cameIn'), wentOut.as('wentOut')]);
+}
+
+/**
+ * The last handover of each deal that has left the scope, with what the scope's earlier ones say of its beginning.
+ * The deal itself is never read, so everyone who may see the scope gets the same figures.
+ */
+export function departures(reading: Reading, lens: Lens) {
+  const { start } = rangeOf(reading, lens);
+  const people = peopleIn(reading, lens.scope);
+  const ofAny = (value: Expression<unknown>) => sql`max(${value}) over (partition by "dealId")`;
+  const handovers = reading.db
+    .selectFrom('handovers')
+    .where('userId', 'in', people)
+    .where('createdAt', '>=', start)
+    .where(
+      sql<SqlBool>`not exists (
+      select 1 from deals where deals.id = handovers."dealId" and deals."ownerId" in (${sql.join(people)}))`,
+    )
+    .select([
+      'dealId',
+      'userId',
+      'createdAt',
+      'amount',
+      ofAny(asUnits(sql.ref(`${lens.period}Opening`)))
+        .$castTo<number | null>()
+        .as('opening'),
+      ofAny(sql.ref('madeAt')).$castTo<string | null>().as('madeAt'),
+      sql<number>`row_number() over (partition by "dealId" order by "createdAt" desc, id desc)`.as('recency'),
+    ]);
+  return reading.db
+    .selectFrom(handovers.as('departure'))
+    .where('recency', '=', 1)
+    .where((eb) => eb.or([eb('opening', 'is not', null), eb('madeAt', '>=', start)]));
+}
+
+/** Each deal that was in the scope's pipeline during the period, with how it came in and how it went out. */
+function flows(reading: Reading, lens: Lens) {
+  const departed = departures(reading, lens).select([
+    'dealId as id',
+    'amount',
+    sql<number>`coalesce(opening, amount)`.as('earlier'),
+    sql<Step>`case when opening is null then 'new' else 'opening' end`.as('cameIn'),
+    sql<Step>`'movedOut'`.as('wentOut'),
+  ]);
   return reading.db
     .with(
       (named) => named('flows').materialized(),
-      (db) =>
-        db
-          .selectFrom('deals')
-          .select([
-            'id',
-            'amount',
-            sql<number>`coalesce(${earlierAmount}, amount)`.as('earlier'),
-            cameIn.as('cameIn'),
-            wentOut.as('wentOut'),
-          ])
-          .where('orgId', '=', reading.org.id)
-          .where(
-            sql<SqlBool>`coalesce("closedAt", ${start}) >= ${start} and coalesce("deletedAt", ${start}) >= ${start}`,
-          ),
+      () => heldFlows(reading, lens).unionAll(departed),
     )
     .selectFrom('flows')
     .where((eb) => eb.or([eb('cameIn', 'in', ['opening', 'new']), eb('wentOut', 'in', ['today', 'won', 'lost'])]));

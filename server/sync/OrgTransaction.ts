@@ -5,6 +5,7 @@ import { directoryTables, type Viewer } from '@sales-crm/core/team/directory';
 import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/tables';
 import { queueNotifications } from '../notifications/queue';
+import { recordHandovers } from '../reports/handovers';
 import { loadRoster, type Directories, type OrgState, type Roster } from './Directories';
 import { writeHistory } from './history';
 import { stampReaders } from './readers';
@@ -53,6 +54,7 @@ export class OrgTransaction {
     });
     await work(change);
     await writeHistory(change);
+    await recordHandovers(change);
     const published = await stampReaders(this.db, change, this.nextStamp);
     if (published.some(({ table }) => directoryTables.includes(table))) {
       this.state.directoryStamp = this.state.stamp;

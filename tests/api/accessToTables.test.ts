@@ -26,6 +26,7 @@ const TABLES = {
   contacts:      ['rw -         rw      -            rw    -         -        -', { title: 'Edited' }],
   deals:         ['rw -         rw      -            rw    -         -        -', { tags: ['Edited'] }],
   stageChanges:  ['r  -         r       -            r     -         -        -', { at: '2030' }],
+  handovers:     ['r  -         r       -            r     -         -        -', { amount: '1' }],
   quotes:        ['rw -         rw      -            rw    -         -        -', { terms: 'Edited' }],
   quoteEvents:   ['r  -         r       -            r     -         -        -', { reason: 'Edited' }],
   cases:         ['rw -         rw      -            rw    -         -        -', { description: 'Edited' }],

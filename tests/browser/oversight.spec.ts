@@ -112,6 +112,12 @@ test('a manager reviews her whole tree, approves and reassigns, and each phone f
   await westPhone.open('quotes');
   await expect(westPhone.button(/Kestrel Foods/)).toContainText('Sent');
 
+  await firm.admin.save('accounts', { ownerId: firm.outsider.id }, accounts.get(west).id);
+  await app.sync();
+  await app.open('report-records?figure=step&part=movedOut&scope=team&period=quarter');
+  await app.sees('Moved to another team', '1 deal · $42,000', 'A deal now with another team');
+  await app.shot('moved-out');
+
   await north.open('report-records?figure=open&scope=team');
   await north.sees('These figures are not available to you');
   expect((await firm.rep.request('GET', '/reports?period=month&scope=team')).status).toBe(403);

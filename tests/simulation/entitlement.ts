@@ -35,6 +35,7 @@ export function entitlementOf(tables, userId) {
     products: everyone,
     logos: everyone,
     targets: (row) => answersFor(row.userId),
+    handovers: (row) => answersFor(row.userId),
     leads: (row) => answersFor(row.ownerId),
     accounts: (row) => answersFor(row.ownerId),
     contacts: (row) => holds('accounts', row.accountId),

@@ -44,8 +44,9 @@ export async function accessFixture(server) {
   await add(rep, 'caseComments', { caseId: ids.cases, body: SECRET });
   await add(rep, 'activities', { type: 'call', title: SECRET, relatedType: 'account', relatedId: accountId });
   await rep.save('accounts', { address: SECRET }, accountId);
+  await manager.save('deals', { ownerId: manager.id }, (await rep.save('deals', payloads.deals)).id);
   const { rows } = await rep.sync();
-  for (const table of ['stageChanges', 'quoteEvents', 'logos']) ids[table] = rows[table][0].id;
+  for (const table of ['stageChanges', 'handovers', 'quoteEvents', 'logos']) ids[table] = rows[table][0].id;
   ids.fieldChanges = rows.fieldChanges.find(({ recordId }) => recordId === accountId).id;
   return { callers, ids, payloads };
 }

@@ -6,6 +6,7 @@ import { createActivities } from './005-activities';
 import { createQuotes } from './006-quotes';
 import { createCases } from './007-cases';
 import { createTargets } from './008-targets';
+import { createHandovers } from './010-handovers';
 
 /** The tables that both sides hold. A released migration is never edited. */
 export const sharedMigrations = {
@@ -17,4 +18,5 @@ export const sharedMigrations = {
   '006': createQuotes,
   '007': createCases,
   '008': createTargets,
+  '010': createHandovers,
 };

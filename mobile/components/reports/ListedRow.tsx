@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { dotted, formatDate, formatDay, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
-import { RowCard } from '../common/Card';
+import { Card, RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 import { useMoney } from './figures';
 
-function factsOf(row: Listed, stageName: string | undefined) {
+function factsOf(row: Exclude<Listed, { table: 'handovers' }>, stageName: string | undefined) {
   const date = row.date ?? '';
   if (row.table === 'activities') return dotted(t(`common.activityTypes.${row.type}`), date && formatDayAndTime(date));
   if (row.table === 'leads') return dotted(t(`leads.statuses.${row.status}`), formatDay(date));
@@ -29,6 +29,17 @@ interface Props {
 export function ListedRow({ row, ...props }: Props) {
   const { users, stages } = useViewer();
   const money = useMoney();
+  if (row.table === 'handovers') {
+    const when = t('reports.records.departedOn', { date: formatDay(row.date ?? '') });
+    return (
+      <Card>
+        <Text strong>{t('reports.records.departed')}</Text>
+        <Text size="small" tone="quiet">
+          {dotted(money.exact(row.amount), users.get(row.ownerId)?.name, when)}
+        </Text>
+      </Card>
+    );
+  }
   const stage = row.table === 'deals' ? stages.find(({ id }) => id === row.stageId) : undefined;
   return (
     <RowCard

@@ -77,7 +77,10 @@ function Records({ slice }: { slice: Slice }) {
   const [isReassigning, setReassigning] = useState(false);
   const [commented, setCommented] = useState<Listed | null>(null);
   const [drafts, setDrafts] = useState<Record<string, string>>({});
-  const maySelect = viewer.user.role !== 'rep' && table !== 'activities' && Boolean(list.rows?.length);
+  const maySelect =
+    viewer.user.role !== 'rep' &&
+    table !== 'activities' &&
+    Boolean(list.rows?.some((row) => row.table !== 'handovers'));
   const toggle = (id: string) =>
     setChosen(chosen?.includes(id) ? chosen.filter((each) => each !== id) : [...(chosen ?? []), id]);
 

@@ -27,6 +27,8 @@ export const reports = {
     empty: 'Nothing here',
     emptyHint: 'Try another period, or other people.',
     slipped: 'Slipped from {{from}} to {{to}}',
+    departed: 'A deal now with another team',
+    departedOn: 'Moved: {{date}}',
     select: 'Select',
     stopSelecting: 'Stop selecting',
     reassign: 'Reassign {{count}}',

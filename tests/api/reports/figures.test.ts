@@ -116,7 +116,7 @@ async function checkHistory(history, moment, stepsSeen) {
   const views = [
     [{ ...admin, db: sharedTables(server.services.db) }, teamScope(firm.manager.id), ['manager', 'rep', 'colleague']],
     [admin, 'team', OWNERS],
-    [admin, userScope(firm.rep.id), ['rep']],
+    [manager, userScope(firm.rep.id), ['rep']],
   ];
   for (const period of periods) {
     for (const [reading, scope, owners] of views) {
@@ -127,9 +127,10 @@ async function checkHistory(history, moment, stepsSeen) {
       for (const step of await checkWaterfall(view)) stepsSeen.add(step);
     }
     for (const scope of ['self', 'team']) {
-      expect(await firm.manager.call('GET', `/reports?period=${period}&scope=${scope}`)).toEqual(
-        await dashboard(manager, { period, scope }),
-      );
+      expect(await firm.manager.call('GET', `/reports?period=${period}&scope=${scope}&include=changes`)).toEqual({
+        ...(await dashboard(manager, { period, scope })),
+        changes: await waterfall(manager, { period, scope }),
+      });
     }
   }
 }

@@ -44,7 +44,8 @@ export function reckon(facts, { timeZone, now }, period, owners) {
   const pairs = facts.deals.map((states) => ({
     first: states[0],
     before: states.findLast(({ at }) => offsetOf(at) < 0),
-    after: states.at(-1),
+    // A deal that has left counts as it last stood here, whatever became of it.
+    after: { ...states.at(-1), cents: states.findLast(isOurs)?.cents },
   }));
   const opening = pairs.filter(({ before }) => before && isOpen(before));
   const change = (sign) =>

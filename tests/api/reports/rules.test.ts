@@ -3,6 +3,7 @@ import { listApprovals, waitingApprovals } from '@sales-crm/core/reports/approva
 import { attainment, forecast } from '@sales-crm/core/reports/forecast';
 import { funnel, outcomes } from '@sales-crm/core/reports/outcomes';
 import { previewReassignment } from '@sales-crm/core/reports/reassignment';
+import { listSlice } from '@sales-crm/core/reports/records';
 import { needsAttention } from '@sales-crm/core/reports/team';
 import { waterfall } from '@sales-crm/core/reports/waterfall';
 import { targetId } from '@sales-crm/core/targets/schema';
@@ -123,6 +124,30 @@ test('the waterfall reconciles while edits still wait on the phone', async () =>
     ['won', '20.00'],
     ['deleted', '0.00'],
   ]);
+});
+
+test('a deal given to another team shows as moved out, at the amount it left with, and nothing else of it stays', async () => {
+  const deal = await addDeal({ amount: '100', updatedAt: '2030-04-01T10:00:00Z' });
+  await firm.manager.save('deals', { ownerId: firm.colleague.id }, deal.id);
+  await firm.colleague.save('deals', { amount: '130.05' }, deal.id);
+  await firm.admin.save('accounts', { ownerId: firm.outsider.id }, account.id);
+  await firm.admin.save('deals', { ownerId: firm.outsider.id }, deal.id);
+  await firm.outsider.save('deals', { amount: '77777.77' }, deal.id);
+  const phone = await phoneOf(firm.manager);
+  const changes = await waterfall(phone, MONTH);
+  expect(changes.steps.filter(({ count }) => count > 0).map(({ step, to }) => [step, to])).toEqual([
+    ['opening', '100.00'],
+    ['raised', '130.05'],
+    ['movedOut', '0.00'],
+  ]);
+  const report = await firm.admin.call('GET', `/reports?scope=team:${firm.manager.id}&include=changes`);
+  expect(report.changes).toEqual(changes);
+  expect(
+    await listSlice(phone, { ...MONTH, figure: 'step', part: 'movedOut' }, { limit: 30, offset: 0 }),
+  ).toMatchObject([{ table: 'handovers', ownerId: firm.colleague.id, amount: '130.05' }]);
+  const { users: _, ...received } = (await firm.manager.sync()).rows;
+  for (const secret of ['Line upgrade', 'Acme Tools', '77777.77', firm.outsider.id])
+    expect(JSON.stringify(received)).not.toContain(secret);
 });
 
 test('a move that was undone is no part of the funnel', async () => {
