@@ -5,6 +5,8 @@ module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser sets fifty variables on every element, which doubles the time that it takes to style a screen.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Tailwind's base styles colour an empty field with gray-400, and its own is too faint to read.
     colors: { ...colors, gray: { 400: colors.quiet } },

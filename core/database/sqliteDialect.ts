@@ -10,7 +10,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 
-/** What a SQLite library must supply. Row counts are not reported: use `returning` to learn what a write touched. */
+/** What a SQLite library must supply. It may be given several reads at once. Row counts are not reported: use `returning` to learn what a write touched. */
 export interface SqliteConnection {
   query(sql: string, parameters: readonly unknown[]): unknown[] | Promise<unknown[]>;
   close(): void | Promise<void>;
@@ -23,53 +23,76 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** One connection behind one queue, so that transactions never overlap. */
-class QueuedDriver implements Driver, DatabaseConnection {
-  private tail: Promise<void> = Promise.resolve();
-  private release = () => {};
+/** Gives turns in the order asked. Shared turns that follow one another overlap; any other turn is had alone. */
+class Turns {
+  private lastAlone: Promise<unknown> = Promise.resolve();
+  private all: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly sqlite: SqliteConnection) {}
-
-  async init() {}
-
-  async acquireConnection() {
-    const previous = this.tail;
-    let release = () => {};
-    this.tail = new Promise((resolve) => (release = resolve));
-    await previous;
-    this.release = release;
-    return this;
+  /** Waits for a turn, and gives the function that ends it. */
+  async take({ isShared = false } = {}) {
+    const before = isShared ? this.lastAlone : this.all;
+    let end = () => {};
+    const ended = new Promise<void>((resolve) => (end = resolve));
+    this.all = this.all.then(() => ended);
+    if (!isShared) this.lastAlone = this.all;
+    await before;
+    return end;
   }
+}
 
-  async releaseConnection() {
-    this.release();
-  }
+const isRead = (sql: string) => /^\s*(select|with)\b/.test(sql);
+
+/** One caller's use of the single connection. A transaction has it alone; reads outside one overlap. */
+class Use implements DatabaseConnection {
+  private endTransactionTurn: (() => void) | undefined;
+
+  constructor(
+    private readonly sqlite: SqliteConnection,
+    private readonly turns: Turns,
+  ) {}
 
   async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
-    return { rows: (await this.sqlite.query(sql, parameters)) as R[] };
+    const endTurn = this.endTransactionTurn ? undefined : await this.turns.take({ isShared: isRead(sql) });
+    try {
+      return { rows: (await this.sqlite.query(sql, parameters)) as R[] };
+    } finally {
+      endTurn?.();
+    }
   }
 
   streamQuery(): never {
     throw new Error('Streaming would hold the only connection; read in pages instead.');
   }
 
-  async beginTransaction(_: DatabaseConnection, { accessMode }: TransactionSettings) {
-    await this.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+  async begin({ accessMode }: TransactionSettings) {
+    this.endTransactionTurn ??= await this.turns.take();
+    await this.sqlite.query(accessMode === 'read only' ? 'begin' : 'begin immediate', []);
   }
 
-  async commitTransaction() {
-    await this.executeQuery(CompiledQuery.raw('commit'));
+  release() {
+    this.endTransactionTurn?.();
   }
+}
 
-  async rollbackTransaction() {
-    // After a full disk SQLite has already rolled back, and its complaint would hide the real error.
-    await this.executeQuery(CompiledQuery.raw('rollback')).catch(() => undefined);
-  }
-
-  async destroy() {
-    await this.tail;
-    await this.sqlite.close();
-  }
+function driverOf(sqlite: SqliteConnection): Driver {
+  const turns = new Turns();
+  return {
+    async init() {},
+    acquireConnection: async () => new Use(sqlite, turns),
+    releaseConnection: async (use: Use) => use.release(),
+    beginTransaction: (use: Use, settings) => use.begin(settings),
+    async commitTransaction(use) {
+      await use.executeQuery(CompiledQuery.raw('commit'));
+    },
+    async rollbackTransaction(use) {
+      // After a full disk SQLite has already rolled back, and its complaint would hide the real error.
+      await use.executeQuery(CompiledQuery.raw('rollback')).catch(() => undefined);
+    },
+    async destroy() {
+      const endTurn = await turns.take();
+      await Promise.resolve(sqlite.close()).finally(endTurn);
+    },
+  };
 }
 
 // Shared, because compiled queries are cached per adapter.
@@ -77,7 +100,7 @@ const adapter = new TransactionalAdapter();
 
 export const sqliteDialect = (sqlite: SqliteConnection): Dialect => ({
   createAdapter: () => adapter,
-  createDriver: () => new QueuedDriver(sqlite),
+  createDriver: () => driverOf(sqlite),
   createIntrospector: (db) => new SqliteIntrospector(db),
   createQueryCompiler: () => new SqliteQueryCompiler(),
 });

@@ -3,7 +3,7 @@ import { findRecord, type Page, type Reading } from '@sales-crm/core/database/re
 import type { Row, TableName } from '@sales-crm/core/database/tables';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { createContext, useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
-import { queries } from './queries';
+import { isFullPage, queries } from './queries';
 
 export const ViewerContext = createContext<Viewer | null>(null);
 
@@ -35,6 +35,9 @@ function useIsShown() {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
+/** Leaves out a query's progress, each step of which would draw its screen again. */
+const answerOnly = <Data>({ currentData, error }: { currentData?: Data; error?: unknown }) => ({ currentData, error });
+
 /** Covered screens keep their last answer and stop querying, which leaves the database to the screen in front. */
 function useLastAnswer<Answer>(answer: Answer | undefined, error: unknown) {
   const [last, setLast] = useState(answer);
@@ -49,7 +52,10 @@ function useLastAnswer<Answer>(answer: Answer | undefined, error: unknown) {
  */
 export function useQuery<Args, Result>(query: (reading: Reading, args: Args) => Promise<Result>, args: Args | null) {
   const isShown = useIsShown();
-  const { currentData, error } = queries.useReadQuery({ query, args }, { skip: args === null || !isShown });
+  const { currentData, error } = queries.useReadQuery(
+    { query, args },
+    { skip: args === null || !isShown, selectFromResult: answerOnly },
+  );
   const answer = useLastAnswer(currentData, error);
   return args === null ? undefined : (answer?.result as Result | undefined);
 }
@@ -64,13 +70,14 @@ export function usePagedQuery<Args, Item>(
   query: (reading: Reading, args: Args, page: Page) => Promise<Item[]>,
   args: Args,
 ): Paged<Item> {
-  const { currentData, error, hasNextPage, fetchNextPage } = queries.usePagesInfiniteQuery(
+  const { currentData, error, fetchNextPage } = queries.usePagesInfiniteQuery(
     { query, args },
-    { skip: !useIsShown() },
+    { skip: !useIsShown(), selectFromResult: answerOnly },
   );
   const answer = useLastAnswer(currentData, error);
   const rows = useMemo(() => answer?.pages.flatMap(({ result }) => result as Item[]), [answer]);
-  return { rows, loadMore: () => void (hasNextPage && fetchNextPage()) };
+  const hasMore = isFullPage(currentData?.pages.at(-1));
+  return { rows, loadMore: () => void (hasMore && fetchNextPage()) };
 }
 
 /** One record, deleted or not: undefined while it loads or with no id, null if this phone does not hold it. */

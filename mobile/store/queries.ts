@@ -16,6 +16,9 @@ interface Answer {
   tables: TableName[];
 }
 
+export const isFullPage = (page: Answer | undefined) =>
+  page !== undefined && (page.result as unknown[]).length >= PAGE_ROWS;
+
 // Function names do not survive minification, so each query is numbered on first use.
 const queryNumbers = new Map<Call['query'], number>();
 
@@ -50,8 +53,7 @@ export const queries = createApi({
     pages: build.infiniteQuery<Answer, Call, number>({
       infiniteQueryOptions: {
         initialPageParam: 0,
-        getNextPageParam: (last, _, offset) =>
-          (last.result as unknown[]).length < PAGE_ROWS ? undefined : offset + PAGE_ROWS,
+        getNextPageParam: (last, _, offset) => (isFullPage(last) ? offset + PAGE_ROWS : undefined),
       },
       queryFn: ({ queryArg, pageParam }) => run(queryArg, pageParam),
       providesTags: (answer) => [...(answer?.pages.flatMap(({ tables }) => tables) ?? []), 'everything'],

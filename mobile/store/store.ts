@@ -16,7 +16,8 @@ export const reduxStore = configureStore({
   },
   // Query functions and the viewer's maps travel in actions.
   middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }).concat(queries.middleware),
-  enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  // Answers that arrive together are drawn together.
+  enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
 });
 
 export const useAppSelector = useSelector.withTypes<ReturnType<typeof reduxStore.getState>>();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListedCase } from '@sales-crm/core/cases/queries';
 import { isOpenCase, type CaseStatus } from '@sales-crm/core/cases/schema';
+import { memo } from 'react';
 import { dotted, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { RowCard } from '../common/Card';
@@ -18,7 +19,7 @@ export const CaseStatusPill = ({ status }: { status: CaseStatus }) => (
   <Pill label={t(`cases.statuses.${status}`)} tone={TONES[status]} />
 );
 
-export function CaseRow({ item }: { item: ListedCase }) {
+export const CaseRow = memo(function CaseRow({ item }: { item: ListedCase }) {
   const navigation = useNavigation();
   const { id, subject, accountName, priority, status, createdAt } = item;
   return (
@@ -31,4 +32,4 @@ export function CaseRow({ item }: { item: ListedCase }) {
       onPress={() => navigation.navigate('Case', { id })}
     />
   );
-}
+});

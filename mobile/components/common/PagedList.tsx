@@ -20,6 +20,8 @@ interface Props<Item> {
 const padding = { paddingTop: 4, paddingBottom: 84 };
 // Left on, it would keep a new first row out of view.
 const followTop = { disabled: true };
+// By default the first rows are drawn and measured two at a time.
+const screenfulAtOnce = { initialDrawBatchSize: 12 };
 
 export function PagedList<Item extends { id: string }>({ list, renderRow, empty, header, joined }: Props<Item>) {
   const [isRefreshing, setRefreshing] = useState(false);
@@ -38,6 +40,8 @@ export function PagedList<Item extends { id: string }>({ list, renderRow, empty,
       ListEmptyComponent={list.rows ? empty : <ListSkeleton />}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
+      drawDistance={250}
+      overrideProps={screenfulAtOnce}
       refreshing={isRefreshing}
       onRefresh={refresh}
       contentContainerStyle={padding}

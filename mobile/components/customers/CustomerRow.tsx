@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { quietPeriods, type ListedCustomer } from '@sales-crm/core/accounts/queries';
 import { metresBetween } from '@sales-crm/core/location/rules';
 import type { Point } from '@sales-crm/core/location/schema';
+import { memo } from 'react';
 import { daysFromToday, dotted, formatAmount, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
@@ -16,7 +17,13 @@ function distanceTo(origin: Point | null, place: Point | null) {
   return t('customers.kilometres', { distance: formatNumber(kilometres.toFixed(kilometres < 10 ? 1 : 0)) });
 }
 
-export function CustomerRow({ customer, origin }: { customer: ListedCustomer; origin: Point | null }) {
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  origin,
+}: {
+  customer: ListedCustomer;
+  origin: Point | null;
+}) {
   const navigation = useNavigation();
   const { org, user, users } = useViewer();
   const { id, name, ownerId, industry, matchedContact, lastContactAt, openValue } = customer;
@@ -41,4 +48,4 @@ export function CustomerRow({ customer, origin }: { customer: ListedCustomer; or
       </Text>
     </RowCard>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countLeads, hasLeads, listLeads } from '@sales-crm/core/leads/queries';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { dotted, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useFilters } from '../../store/filters';
@@ -41,6 +41,7 @@ export function LeadListScreen() {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useFilters('leads', DEFAULTS);
   const [selection, setSelection] = useState<string[] | null>(null);
+  const toggle = useCallback((id: string) => setSelection((ids) => toggled(ids ?? [], id)), []);
   const { sort, ...narrowing } = filters;
   const list = usePagedQuery(listLeads, { ...narrowing, search, sort });
   const count = useQuery(countLeads, { ...narrowing, search });
@@ -55,13 +56,7 @@ export function LeadListScreen() {
         list={list}
         empty={<NoLeads onClear={isFiltered ? () => setFilters(UNFILTERED) : undefined} />}
         renderRow={(lead) => (
-          <LeadRow
-            lead={lead}
-            now={now}
-            isSelected={selection?.includes(lead.id)}
-            onPress={() => navigation.navigate('Lead', { id: lead.id })}
-            onToggle={() => setSelection((ids) => toggled(ids ?? [], lead.id))}
-          />
+          <LeadRow lead={lead} now={now} isSelected={selection?.includes(lead.id)} onToggle={toggle} />
         )}
       />
       {selection ? (

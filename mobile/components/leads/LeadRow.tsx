@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { flagsOf, type ListedLead } from '@sales-crm/core/leads/queries';
 import { isOpenLead, type LeadStatus } from '@sales-crm/core/leads/schema';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { daysFromToday, dotted, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -40,19 +42,20 @@ interface Props {
   now: string;
   /** Undefined unless the list is selecting. */
   isSelected: boolean | undefined;
-  onPress(): unknown;
-  onToggle(): void;
+  onToggle(id: string): void;
 }
 
-export function LeadRow({ lead, now, isSelected, onPress, onToggle }: Props) {
+export const LeadRow = memo(function LeadRow({ lead, now, isSelected, onToggle }: Props) {
+  const navigation = useNavigation();
   const { user, users } = useViewer();
   const { id, company, contactName, source, status, ownerId, phone, doNotContact } = lead;
   const [standing, tone] = standingOf(lead, now);
+  const toggle = () => onToggle(id);
   const isSelecting = isSelected !== undefined;
   // A converted lead is read-only, and is called as its customer.
   const isLive = status !== 'converted';
   const control = isSelecting
-    ? isLive && <SelectMark label={t('leads.selectLead', { company })} checked={isSelected} onPress={onToggle} />
+    ? isLive && <SelectMark label={t('leads.selectLead', { company })} checked={isSelected} onPress={toggle} />
     : isLive && phone !== null && !doNotContact && <CallButton subject={{ table: 'leads', id }} name={company} />;
   return (
     <RowCard
@@ -65,8 +68,8 @@ export function LeadRow({ lead, now, isSelected, onPress, onToggle }: Props) {
       recordId={id}
       selected={isSelected}
       action={control}
-      onPress={isSelecting ? () => isLive && onToggle() : onPress}
-      onLongPress={isLive ? onToggle : undefined}
+      onPress={() => (isSelecting ? isLive && toggle() : navigation.navigate('Lead', { id }))}
+      onLongPress={isLive ? toggle : undefined}
     >
       <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <LeadStatusPill status={status} />
@@ -78,4 +81,4 @@ export function LeadRow({ lead, now, isSelected, onPress, onToggle }: Props) {
       </View>
     </RowCard>
   );
-}
+});

@@ -3,6 +3,7 @@ import { ratio } from '@sales-crm/core/reports/arithmetic';
 import { userScope } from '@sales-crm/core/reports/lens';
 import type { Standing } from '@sales-crm/core/reports/team';
 import { DAY_MS, type Period } from '@sales-crm/core/time/calendar';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { dotted, formatDayAndTime, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -19,7 +20,7 @@ export const syncText = (lastSyncAt: string | null | undefined) =>
 /** After a day without a sync, her figures may only look idle. */
 const isStale = (lastSyncAt: string | null | undefined) => !lastSyncAt || Date.now() - Date.parse(lastSyncAt) > DAY_MS;
 
-export function StandingCard({
+export const StandingCard = memo(function StandingCard({
   person,
   period,
   lastSyncAt,
@@ -93,4 +94,4 @@ export function StandingCard({
       </View>
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { QuoteSummary } from '@sales-crm/core/quotes/queries';
+import { memo } from 'react';
 import { dotted, formatDate, formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
@@ -9,7 +10,13 @@ import { quoteName } from './quoteName';
 import { StandingPill } from './StandingPill';
 
 /** One row of `listQuotes`. Under a customer or a deal, `hideCustomer` makes the number its title. */
-export function QuoteRow({ quote, hideCustomer }: { quote: QuoteSummary; hideCustomer?: boolean }) {
+export const QuoteRow = memo(function QuoteRow({
+  quote,
+  hideCustomer,
+}: {
+  quote: QuoteSummary;
+  hideCustomer?: boolean;
+}) {
   const navigation = useNavigation();
   const { org, user, users } = useViewer();
   const { id, standing, validUntil, ownerId } = quote;
@@ -38,4 +45,4 @@ export function QuoteRow({ quote, hideCustomer }: { quote: QuoteSummary; hideCus
       )}
     </RowCard>
   );
-}
+});

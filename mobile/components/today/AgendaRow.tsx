@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AgendaItem } from '@sales-crm/core/activities/queries';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { daysFromToday, formatDayAndTime, formatTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -29,7 +30,7 @@ function whenOf(dueAt: string, isLate: boolean) {
   return isLate ? t('today.late', { time: formatTime(dueAt) }) : formatTime(dueAt);
 }
 
-export function AgendaRow({ item, now }: { item: AgendaItem; now: string }) {
+export const AgendaRow = memo(function AgendaRow({ item, now }: { item: AgendaItem; now: string }) {
   const navigation = useNavigation();
   const { id, type, title, dueAt, company } = item;
   const isLate = dueAt !== null && dueAt < now;
@@ -58,4 +59,4 @@ export function AgendaRow({ item, now }: { item: AgendaItem; now: string }) {
       </Text>
     </RowCard>
   );
-}
+});

@@ -37,6 +37,7 @@ const Cards = memo(function Cards({ stage, filter, liftedId, ...handlers }: Card
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       drawDistance={100}
+      overrideProps={{ initialDrawBatchSize: 12 }}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={followTop}
       showsVerticalScrollIndicator={false}
