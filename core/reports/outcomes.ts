@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { sql } from 'kysely';
 import type { Reading } from '../database/reading';
 import { stagesOfKind } from '../deals/stageMoves';
 import { roundMoney } from '../money/amounts';
@@ -10,6 +11,8 @@ import { lostDeals, stageExits, wonDeals } from './sets';
 export async function outcomes(reading: Reading, lens: Lens) {
   const wins = await wonDeals(reading, lens)
     .select([rowCount, dealUnits, minutesBetween('createdAt', 'closedAt')])
+    // A deal that was entered or imported already won has no known cycle.
+    .select(sql<number>`count(case when "closedAt" > "createdAt" then 1 end)`.as('timed'))
     .executeTakeFirstOrThrow();
   const losses = await lostDeals(reading, lens)
     .select(['lostReason', rowCount, dealUnits])
@@ -21,7 +24,7 @@ export async function outcomes(reading: Reading, lens: Lens) {
     lost,
     winRate: ratio(won.count, won.count + lost.count),
     averageDeal: won.count > 0 ? roundMoney(new Big(won.amount).div(won.count), reading.org.currency) : null,
-    cycleDays: averageDays(wins.minutes, won.count),
+    cycleDays: averageDays(wins.minutes, wins.timed),
     reasons: losses
       .map((group) => ({ reason: group.lostReason ?? '', ...totalOf(reading, [group]) }))
       .sort((a, b) => new Big(b.amount).cmp(a.amount) || a.reason.localeCompare(b.reason)),

@@ -73,7 +73,7 @@ export function reckon(facts, { timeZone, now }, period, owners) {
     lost: total(closed(LOST, 0)),
     cycleDays: share(
       wins.reduce((sum, deal) => sum + wholeMinutes(deal.createdAt, deal.enteredAt), 0) / 1440,
-      wins.length,
+      wins.filter(({ createdAt, enteredAt }) => enteredAt > createdAt).length,
     ),
     contacts: (name) =>
       facts.activities.filter(

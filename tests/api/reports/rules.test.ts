@@ -69,6 +69,14 @@ test('a rate with nothing to divide is null, and win rate is won over won and lo
   expect(await outcomes(await phoneOf(firm.manager), MONTH)).toMatchObject({ winRate: 0.75, averageDeal: '100.00' });
 });
 
+test('a deal that arrived already won, as from an import, is no part of the cycle length', async () => {
+  await addDeal({ stageId: stage.Won, updatedAt: '2030-05-01T06:00:00Z' });
+  expect(await outcomes(await phoneOf(firm.manager), MONTH)).toMatchObject({ won: { count: 1 }, cycleDays: null });
+  const { id } = await addDeal({ updatedAt: '2030-04-11T06:00:00Z' });
+  await firm.rep.save('deals', { stageId: stage.Won, updatedAt: '2030-05-01T06:00:00Z' }, id);
+  expect(await outcomes(await phoneOf(firm.manager), MONTH)).toMatchObject({ won: { count: 2 }, cycleDays: 20 });
+});
+
 test('a target is set from above, is read by its person, and rolls up by days', async () => {
   await setTarget(firm.manager, firm.rep, '2030-04', '3000');
   await setTarget(firm.manager, firm.rep, '2030-05', '1');
