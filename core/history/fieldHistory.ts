@@ -20,7 +20,7 @@ function typed(table: TableName, field: string, text: string | null): unknown {
 export async function listFieldHistory(reading: Reading, { table, id, field }: HistoryFilter, { limit, offset }: Page) {
   const changes = field ? changesOf(reading, id).where('field', '=', field) : changesOf(reading, id);
   const rows = await changes
-    .select(['id', 'field', 'fromValue', 'toValue', 'userId', 'at', 'lost'])
+    .select(['id', 'field', 'fromValue', 'toValue', 'userId', 'at', 'lost', 'fromDuplicate'])
     .select((eb) =>
       (['from', 'to'] as const).map((side) =>
         eb
@@ -37,11 +37,12 @@ export async function listFieldHistory(reading: Reading, { table, id, field }: H
     .limit(limit)
     .offset(offset)
     .execute();
-  return rows.map(({ fromValue, toValue, fromName, toName, lost, ...change }) => ({
+  return rows.map(({ fromValue, toValue, fromName, toName, lost, fromDuplicate, ...change }) => ({
     ...change,
     from: fromName ?? typed(table, change.field, fromValue),
     to: toName ?? typed(table, change.field, toValue),
     lost: lost === 1,
+    fromDuplicate: fromDuplicate === 1,
   }));
 }
 

@@ -53,9 +53,15 @@ export async function mergeRecords(
   if (!(await mayWrite(change, table, other))) throw await refusalToWrite(change, table, other);
   if (kept.deletedAt || other.deletedAt) throw invalid(`A deleted ${noun} cannot be merged. Restore it first.`);
   if ('status' in other && other.status === 'converted') throw invalid('A converted lead cannot be merged.');
+  const owner = change.viewer.users.get(kept.ownerId);
+  if (other.ownerId !== kept.ownerId && !owner?.active)
+    throw invalid(`${owner?.name} is deactivated. Reassign this ${noun} before merging another into it.`);
 
   await mergeValues(change, table, kept, other, take);
   await (table === 'accounts' ? refileCustomer : refileLead)(change, other.id, kept.id);
+  for (const entry of await change.where('fieldChanges', 'recordId', other.id)) {
+    await change.update('fieldChanges', entry, { recordId: kept.id, fromDuplicate: true });
+  }
   await change.update(table, other, { mergedIntoId: kept.id, deletedAt: change.at });
   // For the other's owner this is a handover, after which the notes she wrote before it are still accepted.
   if (other.ownerId !== kept.ownerId) {

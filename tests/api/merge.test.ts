@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listDeleted } from '@sales-crm/core/history/deleted';
+import { listFieldHistory } from '@sales-crm/core/history/fieldHistory';
 import { listTimeline } from '@sales-crm/core/history/timeline';
 import { expect, test } from 'vitest';
 import { daysAgo } from '../../demo/firm';
@@ -88,6 +89,32 @@ test('what the duplicate’s owner did offline before the merge reaches the surv
   expect(await rep.all('activities')).toMatchObject([{ title: 'From the van', relatedId: kept.id }]);
   expect(await stored(colleague, 'accounts', kept)).toBeUndefined();
 });
+
+test.each([
+  ['accounts', { name: 'Acme' }],
+  ['leads', { company: 'Acme' }],
+] as const)(
+  'the field history of merged %s reaches the survivor’s owner, through a second merge',
+  async (table, named) => {
+    const { rep, colleague, manager } = await server.firm();
+    const [first, second] = [await colleague.save(table, { ...named, phone: '1' }), await colleague.save(table, named)];
+    await colleague.save(table, { phone: '2' }, first.id);
+    const kept = await rep.save(table, { ...named, phone: '3' });
+    await rep.save(table, { phone: '4' }, kept.id);
+    const { store, sync } = await storeOnServer(rep);
+    await manager.save(table, { merge: { id: first.id } }, second.id);
+    await manager.save(table, { merge: { id: second.id } }, kept.id);
+    await sync();
+    const filter = { table, id: kept.id, field: 'phone' };
+    expect(await listFieldHistory(await readingOf(store.db, rep), filter, firstPage)).toMatchObject([
+      { from: null, to: '2', fromDuplicate: true, userId: manager.id },
+      { from: '3', to: '4', fromDuplicate: false, userId: rep.id },
+      { from: '1', to: '2', fromDuplicate: true, userId: colleague.id },
+    ]);
+    expect((await colleague.all('fieldChanges')).filter(({ field }) => field === 'phone')).toEqual([]);
+    expect((await manager.all('fieldChanges')).filter(({ tableName }) => tableName !== table)).toEqual([]);
+  },
+);
 
 test('two phones that merge the same pair in opposite directions leave one customer', async () => {
   const { rep } = await server.firm();

@@ -7,6 +7,7 @@ import { createQuotes } from './006-quotes';
 import { createCases } from './007-cases';
 import { createTargets } from './008-targets';
 import { createHandovers } from './010-handovers';
+import { markMergedHistory } from './011-mergedHistory';
 
 /** The tables that both sides hold. A released migration is never edited. */
 export const sharedMigrations = {
@@ -19,4 +20,5 @@ export const sharedMigrations = {
   '007': createCases,
   '008': createTargets,
   '010': createHandovers,
+  '011': markMergedHistory,
 };

@@ -38,7 +38,7 @@ function FieldHistory({ table, id, name }: { table: CustomisableTable; id: strin
         joined
         list={list}
         empty={<EmptyState icon="clock" title={t('timeline.history.empty')} hint={t('timeline.history.emptyHint')} />}
-        renderRow={({ field, from, to, lost, at, userId }, index) => (
+        renderRow={({ field, from, to, lost, fromDuplicate, at, userId }, index) => (
           <TimelineEntry
             icon={lost ? 'git-branch' : 'edit-2'}
             title={labelOf(field)}
@@ -47,7 +47,11 @@ function FieldHistory({ table, id, name }: { table: CustomisableTable; id: strin
                 ? t('timeline.history.lostBody', { value: textOf(field, to) })
                 : t('timeline.moved', { from: textOf(field, from), to: textOf(field, to) })
             }
-            caption={dotted(formatDayAndTime(at), users.get(userId)?.name)}
+            caption={dotted(
+              formatDayAndTime(at),
+              users.get(userId)?.name,
+              fromDuplicate && t('timeline.history.onDuplicate'),
+            )}
             badge={lost && <Pill label={t('timeline.history.lost')} tone="amber" />}
             isLast={index + 1 === list.rows?.length}
           />

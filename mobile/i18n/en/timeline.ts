@@ -48,6 +48,7 @@ export const timeline = {
     blank: '(empty)',
     lost: 'Lost a conflict',
     lostBody: '{{value}} was not kept, because a later edit won.',
+    onDuplicate: 'On a merged duplicate',
     customField: 'Removed custom field',
   },
 } as const;
