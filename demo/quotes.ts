@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { daysAgo, type Firm } from './firm';
+import { dateInDays, daysAgo, type Firm } from './firm';
 
 type Fate = 'draft' | 'sent' | 'approved' | 'not_approved' | 'declined' | 'accepted' | 'ordered';
 type Line = [sku: string, qty: string, discountPct?: string];
@@ -108,6 +108,8 @@ export async function seedQuotes({ admin, rep, colleague, outsider, manager }: F
         qty,
         discountPct,
       })),
+      // The server takes no acceptance of a quotation that expired weeks ago.
+      validUntil: fate === 'ordered' ? dateInDays(2) : undefined,
       ...step(0),
     });
     if (fate !== 'draft') await owner.save('quotes', { status: 'sent', ...step(1) }, id);

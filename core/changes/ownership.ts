@@ -4,6 +4,10 @@ import { filing } from './filing';
 
 export type OwnedTable = 'leads' | 'accounts' | 'deals' | 'quotes' | 'cases';
 
+/** Who owns a record made from another: that one's owner or, if she is deactivated, whoever makes it. */
+export const heirOf = ({ viewer }: Change, { ownerId }: { ownerId: string }) =>
+  viewer.users.get(ownerId)?.active ? ownerId : viewer.user.id;
+
 /** Gives a user's open tasks on a record to someone else. On a customer that includes its deals' and cases' tasks. */
 export async function handOverTasks(
   change: Change,

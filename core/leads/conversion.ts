@@ -4,6 +4,7 @@ import { refreshFollowUp } from '../activities/followUp';
 import { requireRecord } from '../changes/access';
 import type { Change } from '../changes/Change';
 import { derivedId } from '../changes/ids';
+import { handOverTasks, heirOf } from '../changes/ownership';
 import { invalid } from '../changes/refusal';
 import { carryOverCustomValues } from '../customFields/values';
 import type { Row } from '../database/tables';
@@ -39,7 +40,7 @@ export const contactFromLead = ({ contactName, company, jobTitle, phone, email }
 
 const createCustomer = async (change: Change, lead: Lead, { accountId, account, contact }: Conversion) =>
   change.insert('accounts', accountId, {
-    ownerId: lead.ownerId,
+    ownerId: heirOf(change, lead),
     name: account?.name ?? lead.company,
     phone: contact?.phone === undefined ? lead.phone : contact.phone,
     tags: lead.tags,
@@ -101,9 +102,11 @@ export async function convertLead(change: Change, lead: Lead, conversion: Conver
     ? await createCustomer(change, lead, conversion)
     : await joinCustomer(change, lead, conversion.accountId);
   await settleContact(change, lead, accountId, conversion, isNew);
+  const ownerId = heirOf(change, lead);
+  if (ownerId !== lead.ownerId) await handOverTasks(change, 'relatedId', lead.id, lead.ownerId, ownerId);
   if (dealId) {
     const custom = await carryOverCustomValues(change, lead.custom, 'deals');
-    await createDeal(change, dealId, { title: lead.company, ...deal, accountId, contactId, custom }, lead.ownerId);
+    await createDeal(change, dealId, { title: lead.company, ...deal, accountId, contactId, custom }, ownerId);
   }
   const link = { relatedType: 'account', relatedId: accountId, accountId } as const;
   for (const activity of await change.where('activities', 'relatedId', lead.id)) {

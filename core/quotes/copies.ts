@@ -1,6 +1,7 @@
 import { mayWrite, refusalToWrite, requireRecord } from '../changes/access';
 import type { Change } from '../changes/Change';
 import { derivedId } from '../changes/ids';
+import { heirOf } from '../changes/ownership';
 import type { Row } from '../database/tables';
 import { defaultValidity, insertQuote, taxRateFor } from './drafts';
 import { recordEvent } from './events';
@@ -26,13 +27,9 @@ function contentOf({ viewer }: Change, id: string, source: Quote, lines: QuoteLi
 }
 
 /** What an order or a revision carries on from its source. */
-function lineageOf({ viewer }: Change, { id, ownerId, dealId, customerReference }: Quote) {
-  return {
-    sourceQuoteId: id,
-    dealId,
-    customerReference,
-    ownerId: viewer.users.get(ownerId)?.active ? ownerId : viewer.user.id,
-  };
+function lineageOf(change: Change, source: Quote) {
+  const { id, dealId, customerReference } = source;
+  return { sourceQuoteId: id, dealId, customerReference, ownerId: heirOf(change, source) };
 }
 
 async function draftFrom(change: Change, id: string, source: Quote, lines: QuoteLine[]) {

@@ -1,7 +1,7 @@
 import type { Change } from '../changes/Change';
 import { forbidden, invalid, Refusal } from '../changes/refusal';
 import type { Fields, Row } from '../database/tables';
-import { dateIn } from '../time/calendar';
+import { dateIn, DAY_MS } from '../time/calendar';
 import { approversOf, linesOverLimit, mayDecide, seenOf } from './approval';
 import { recordEvent } from './events';
 import type { QuoteInput } from './input';
@@ -125,6 +125,22 @@ function rejection(ending: 'not_approved' | 'declined', statusReason: string | n
   return { status: 'rejected', ending, statusReason } as const;
 }
 
+/** How long a phone is believed to have been out of reach. */
+const OFFLINE_LIMIT_MS = 14 * DAY_MS;
+
+/**
+ * An acceptance that arrives after the last valid day stands only if it can have been noted in time: after the quote
+ * was sent, and after its user's last sync, which would have carried it.
+ */
+async function requireTimely({ db, now, viewer }: Change, quote: Quote) {
+  const hadExpired = (instant: string) => standingOf(quote, dateIn(instant, viewer.org.timeZone)) === 'expired';
+  if (!hadExpired(now)) return;
+  const user = await db.selectFrom('users').select('lastSyncAt').where('id', '=', viewer.user.id).executeTakeFirst();
+  const bounds = [quote.statusAt, user?.lastSyncAt, new Date(Date.parse(now) - OFFLINE_LIMIT_MS).toISOString()];
+  if (bounds.some((earliest) => earliest && hadExpired(earliest)))
+    throw new Refusal('status', `${nameOf(quote)} ${OBSTACLES.expired}.`, 'status');
+}
+
 const TAKE: Record<StatusStep, (change: Change, quote: Quote, reason: string | null) => Promise<Quote>> = {
   send,
   approve: (change, quote, statusReason) =>
@@ -156,5 +172,6 @@ export async function changeStatus(
     // Without `seen`, only its date can show that a decision was made on an earlier request.
     if (!seen && change.at < quote.statusAt) throw stale(quote);
   }
+  if (step === 'accept' && change.authority) await requireTimely(change, quote);
   return TAKE[step](change, quote, statusReason ?? null);
 }

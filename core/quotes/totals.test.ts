@@ -9,7 +9,7 @@ const decimal = (units: bigint, places: number) => {
 };
 const halfUp = (value: bigint, divisor: bigint) => (value * 2n + divisor) / (divisor * 2n);
 
-/** Round values as well as any, since ties are where rounding goes wrong. */
+/** Round values beside arbitrary ones, since ties are where rounding goes wrong. */
 const scaled = (max: bigint, step: bigint) =>
   fc.oneof(
     fc.bigInt(0n, max),

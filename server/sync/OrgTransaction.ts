@@ -1,6 +1,7 @@
 import { Change, type Authority } from '@sales-crm/core/changes/Change';
 import { runPrepared } from '@sales-crm/core/database/prepared';
 import { sharedTables } from '@sales-crm/core/database/tables';
+import { askNewApprovers } from '@sales-crm/core/quotes/newApprovers';
 import { directoryTables, type Viewer } from '@sales-crm/core/team/directory';
 import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/tables';
@@ -53,6 +54,7 @@ export class OrgTransaction {
       authority: this.authority(),
     });
     await work(change);
+    await askNewApprovers(change);
     await writeHistory(change);
     await recordHandovers(change);
     const published = await stampReaders(this.db, change, this.nextStamp);

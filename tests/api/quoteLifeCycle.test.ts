@@ -170,6 +170,69 @@ test('a quotation is valid through its last day, and is then revised before it c
   await expect(rep.save('quotes', { revisionOfId: expired.id })).rejects.toThrow('replaced by a revision');
 });
 
+describe('an acceptance that arrives after the last valid day', () => {
+  const sentOn = (shop, age, lastDay) =>
+    shop.draft({}, { status: 'sent', updatedAt: daysAgo(age), validUntil: dateInDays(-lastDay) });
+
+  test('stands if it was noted in time on a phone that has been out of reach since', async () => {
+    const shop = await newShop();
+    const quote = await sentOn(shop, 20, 5);
+    await server.services.db
+      .updateTable('users')
+      .set({ lastSyncAt: daysAgo(7) })
+      .where('id', '=', shop.rep.id)
+      .execute();
+    expect((await ask(shop.rep, quote, 'accepted', { updatedAt: daysAgo(6) })).status).toBe('accepted');
+  });
+
+  test('is refused if its user has synced since', async () => {
+    const shop = await newShop();
+    const quote = await sentOn(shop, 20, 5);
+    await shop.rep.sync();
+    // Sync times are written a moment later, or when someone asks for them.
+    await shop.manager.call('GET', '/presence');
+    await expect(ask(shop.rep, quote, 'accepted', { updatedAt: daysAgo(6) })).rejects.toThrow('has expired');
+  });
+
+  test.each([
+    ['before the quote was sent', 3, 5],
+    ['further back than a phone stays offline', 40, 16],
+  ])('is refused if it is dated %s', async (_, age, lastDay) => {
+    const shop = await newShop();
+    const quote = await sentOn(shop, age, lastDay);
+    await expect(ask(shop.rep, quote, 'accepted', { updatedAt: daysAgo(lastDay + 1) })).rejects.toThrow('has expired');
+  });
+});
+
+describe('a waiting quote that passes to another approver', () => {
+  const titlesFor = async (user) => (await user.call('GET', '/notifications')).notifications.map(({ title }) => title);
+
+  test.each([
+    ['its own reassignment', ({ outsider }, quote) => ['quotes', { ownerId: outsider.id }, quote.id]],
+    ['its deal’s', ({ outsider }, quote) => ['deals', { ownerId: outsider.id }, quote.dealId]],
+    ['its customer’s', ({ outsider, account }) => ['accounts', { ownerId: outsider.id }, account.id]],
+    ['a deactivation', ({ outsider, rep }) => ['users', { active: false, transferToId: outsider.id }, rep.id]],
+    ['a new manager', ({ otherManager, rep }) => ['users', { managerId: otherManager.id }, rep.id]],
+  ])('by %s is announced to her once', async (_, move) => {
+    const shop = await newShop();
+    const deal = await shop.rep.save('deals', { accountId: shop.account.id, title: 'Line upgrade' });
+    await shop.draft({}, { dealId: deal.id });
+    const quote = await shop.draft({ discountPct: '20' }, { status: 'sent', dealId: deal.id });
+    await shop.admin.save(...move(shop, quote));
+    for (const user of [shop.manager, shop.otherManager])
+      expect(await titlesFor(user)).toEqual([`${quote.number} needs your approval`]);
+  });
+
+  test('is one message for several, and none within a team', async () => {
+    const shop = await newShop();
+    for (const discountPct of ['20', '30']) await shop.draft({ discountPct }, { status: 'sent' });
+    await shop.manager.save('accounts', { ownerId: shop.colleague.id }, shop.account.id);
+    expect(await titlesFor(shop.manager)).toHaveLength(2);
+    await shop.admin.save('accounts', { ownerId: shop.outsider.id }, shop.account.id);
+    expect(await titlesFor(shop.otherManager)).toEqual(['2 quotes need your approval']);
+  });
+});
+
 test('an order keeps what the customer accepted, whatever has changed since', async () => {
   const shop = await newShop();
   const quote = await ask(shop.rep, await shop.draft({ qty: '2', discountPct: '10' }, { status: 'sent' }), 'accepted');

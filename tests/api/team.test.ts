@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { item } from '../../demo/client';
 import { daysAgo } from '../../demo/firm';
+import { openShop } from '../support/quoting';
 import { sharedServer } from '../support/sharedServer';
 
 const server = await sharedServer();
@@ -82,6 +84,39 @@ test('deactivating transfers open work in one step, with one notification; close
   ]);
   expect(await rep.request('GET', '/sync')).toMatchObject({ status: 401, body: { code: 'deactivated' } });
   await expect(admin.save('accounts', { ownerId: rep.id }, accountId)).rejects.toThrow('is deactivated');
+});
+
+test('nothing comes to a deactivated user, whichever of her records it is made from', async () => {
+  const { admin, manager, rep, colleague, account, draft } = await openShop(await server.firm());
+  const lead = await rep.save('leads', { company: 'Kestrel Foods' });
+  const task = await rep.save('activities', { type: 'task', title: 'Call', relatedType: 'lead', relatedId: lead.id });
+  const [revised, accepted] = [await draft({}, { status: 'sent' }), await draft({}, { status: 'sent' })];
+  await rep.save('quotes', { status: 'accepted' }, accepted.id);
+  const twin = await colleague.save('accounts', { name: 'ACME' });
+  await admin.save('users', { active: false }, rep.id);
+  const { since } = await admin.sync();
+
+  const conversion = { accountId: randomUUID(), contactId: randomUUID(), dealId: randomUUID() };
+  await manager.save('leads', { status: 'converted', conversion }, lead.id);
+  await manager.save('quotes', { revisionOfId: revised.id });
+  await manager.save('quotes', { copyOfId: revised.id });
+  await manager.save('quotes', { kind: 'order', sourceQuoteId: accepted.id });
+  const { accounts, deals, quotes, activities } = (await admin.sync(since)).rows;
+  const made = [...accounts, ...deals, ...quotes].filter(
+    ({ id }) => ![account.id, revised.id, accepted.id].includes(id),
+  );
+  expect(made.map(({ ownerId }) => ownerId)).toEqual(Array(5).fill(manager.id));
+  expect(activities).toMatchObject([{ id: task.id, userId: manager.id, relatedId: conversion.accountId }]);
+
+  for (const refused of [
+    item('accounts', { merge: { id: twin.id } }, account.id),
+    item('leads', { company: 'New', ownerId: rep.id }),
+    item('deals', { ownerId: rep.id }, conversion.dealId),
+    item('activities', { type: 'task', title: 'New', userId: rep.id }),
+    item('activities', { userId: rep.id }, task.id),
+    item('users', { transferToId: rep.id }, colleague.id),
+  ])
+    await expect(manager.saveAll([refused])).rejects.toThrow('Rep North is deactivated');
 });
 
 test('an admin who deactivates herself in mid-batch is deactivated, and the rest of the batch waits', async () => {
