@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
-import { findRecord, type Page, type Reading } from '@sales-crm/core/database/reading';
+import { findRecord } from '@sales-crm/core/database/reading';
 import type { Row, TableName } from '@sales-crm/core/database/tables';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { createContext, useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
-import { isFullPage, queries } from './queries';
+import { isFullPage, queries, type PagedQuery, type Query } from './queries';
 
 export const ViewerContext = createContext<Viewer | null>(null);
 
@@ -46,15 +46,20 @@ function useLastAnswer<Answer>(answer: Answer | undefined, error: unknown) {
   return answer ?? last;
 }
 
+interface Options {
+  /** Lets a list's first page go first, for a query that reads far more, such as a count of the whole list. */
+  after?: Paged<unknown>;
+}
+
 /**
  * A core query's answer, kept fresh: undefined until it first answers, and the previous answer while new `args` load.
  * `query` must be a module-level function and `args` plain JSON. Null `args` ask nothing.
  */
-export function useQuery<Args, Result>(query: (reading: Reading, args: Args) => Promise<Result>, args: Args | null) {
+export function useQuery<Args, Result>(query: Query<Args, Result>, args: Args | null, { after }: Options = {}) {
   const isShown = useIsShown();
   const { currentData, error } = queries.useReadQuery(
     { query, args },
-    { skip: args === null || !isShown, selectFromResult: answerOnly },
+    { skip: args === null || !isShown || after?.isLoading, selectFromResult: answerOnly },
   );
   const answer = useLastAnswer(currentData, error);
   return args === null ? undefined : (answer?.result as Result | undefined);
@@ -62,14 +67,13 @@ export function useQuery<Args, Result>(query: (reading: Reading, args: Args) => 
 
 export interface Paged<Item> {
   rows: Item[] | undefined;
+  /** The rows for the latest `args` have not arrived. */
+  isLoading: boolean;
   loadMore(): void;
 }
 
 /** Like `useQuery`, for a list that is read a page at a time. */
-export function usePagedQuery<Args, Item>(
-  query: (reading: Reading, args: Args, page: Page) => Promise<Item[]>,
-  args: Args,
-): Paged<Item> {
+export function usePagedQuery<Args, Item>(query: PagedQuery<Args, Item>, args: Args): Paged<Item> {
   const { currentData, error, fetchNextPage } = queries.usePagesInfiniteQuery(
     { query, args },
     { skip: !useIsShown(), selectFromResult: answerOnly },
@@ -77,7 +81,7 @@ export function usePagedQuery<Args, Item>(
   const answer = useLastAnswer(currentData, error);
   const rows = useMemo(() => answer?.pages.flatMap(({ result }) => result as Item[]), [answer]);
   const hasMore = isFullPage(currentData?.pages.at(-1));
-  return { rows, loadMore: () => void (hasMore && fetchNextPage()) };
+  return { rows, isLoading: !currentData, loadMore: () => void (hasMore && fetchNextPage()) };
 }
 
 /** One record, deleted or not: undefined while it loads or with no id, null if this phone does not hold it. */

@@ -6,6 +6,9 @@ import { currentWorkspace } from './workspace';
 
 const PAGE_ROWS = 30;
 
+export type Query<Args, Result> = (reading: Reading, args: Args) => Promise<Result>;
+export type PagedQuery<Args, Item> = (reading: Reading, args: Args, page: Page) => Promise<Item[]>;
+
 interface Call {
   query(reading: Reading, args: never, page: Page): Promise<unknown>;
   args: unknown;

@@ -6,7 +6,7 @@ import type { Paged } from '../../store/hooks';
 import { ListSkeleton } from '../skeletons/ListSkeleton';
 
 interface Props<Item> {
-  list: Paged<Item>;
+  list: Pick<Paged<Item>, 'rows' | 'loadMore'>;
   /** Rows are recycled, so a row must keep no state of its own. */
   renderRow(item: Item, index: number): ReactElement;
   empty: ReactElement;

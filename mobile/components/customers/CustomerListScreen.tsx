@@ -20,7 +20,7 @@ export function CustomerListScreen() {
   const { sort, origin, ...chosen } = view;
   const filter = { ...chosen, search };
   const list = usePagedQuery(listCustomers, { ...filter, sort, origin });
-  const count = useQuery(countCustomers, filter);
+  const count = useQuery(countCustomers, filter, { after: list });
   const add = () => navigation.navigate('CustomerForm');
   return (
     <TabPage

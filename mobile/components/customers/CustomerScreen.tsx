@@ -9,6 +9,7 @@ import { Page } from '../common/Page';
 import { WithRecord } from '../common/WithRecord';
 import { DeletedPage } from '../history/DeletedPage';
 import { RecordTimeline } from '../timeline/RecordTimeline';
+import { useRecordAhead } from '../timeline/useRecordAhead';
 import { CustomerHead } from './CustomerHead';
 import { CustomerMenu } from './CustomerMenu';
 import { CasesTab } from './tabs/CasesTab';
@@ -60,6 +61,7 @@ function Customer({ account }: { account: Row<'accounts'> }) {
 /** A link to a customer that has been merged opens the survivor. */
 function CustomerById({ id }: { id: string }) {
   const { team } = useViewer();
+  useRecordAhead('account', id);
   return (
     <WithRecord table="accounts" id={id}>
       {(account) => {

@@ -14,6 +14,7 @@ import { MoreButton } from '../common/Sheet';
 import { WithRecord } from '../common/WithRecord';
 import { ReassignSheet } from '../oversight/ReassignSheet';
 import { RecordTimeline } from '../timeline/RecordTimeline';
+import { useRecordAhead } from '../timeline/useRecordAhead';
 import { DealOverview } from './record/DealOverview';
 import { STAGE_ICONS, useDealMoves } from './useDealMoves';
 
@@ -102,8 +103,11 @@ function DealPage({ deal }: { deal: Row<'deals'> }) {
   );
 }
 
-export const DealScreen = ({ route }: ScreenProps<'Deal'>) => (
-  <WithRecord table="deals" id={route.params.id}>
-    {(deal) => <DealPage deal={deal} />}
-  </WithRecord>
-);
+export function DealScreen({ route }: ScreenProps<'Deal'>) {
+  useRecordAhead('deal', route.params.id);
+  return (
+    <WithRecord table="deals" id={route.params.id}>
+      {(deal) => <DealPage deal={deal} />}
+    </WithRecord>
+  );
+}

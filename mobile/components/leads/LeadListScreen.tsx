@@ -44,7 +44,7 @@ export function LeadListScreen() {
   const toggle = useCallback((id: string) => setSelection((ids) => toggled(ids ?? [], id)), []);
   const { sort, ...narrowing } = filters;
   const list = usePagedQuery(listLeads, { ...narrowing, search, sort });
-  const count = useQuery(countLeads, { ...narrowing, search });
+  const count = useQuery(countLeads, { ...narrowing, search }, { after: list });
   const isFiltered = Object.values(narrowing).some(Boolean);
   return (
     <TabPage

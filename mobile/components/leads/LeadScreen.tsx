@@ -22,6 +22,7 @@ import { CustomFieldDetails } from '../customFields/CustomFieldDetails';
 import { ReassignSheet } from '../oversight/ReassignSheet';
 import { NextStep } from '../tasks/NextStep';
 import { RecordTimeline } from '../timeline/RecordTimeline';
+import { useRecordAhead } from '../timeline/useRecordAhead';
 import { LeadStatusPill } from './LeadRow';
 import { settableStatuses } from './options';
 import { useStatusChange } from './useStatusChange';
@@ -169,12 +170,15 @@ function RemovedLead({ lead }: Props) {
   );
 }
 
-export const LeadScreen = ({ route }: ScreenProps<'Lead'>) => (
-  <WithRecord table="leads" id={route.params.id}>
-    {(lead) => {
-      if (lead.deletedAt) return <RemovedLead lead={lead} />;
-      if (lead.convertedAccountId) return <ConvertedLead lead={lead} accountId={lead.convertedAccountId} />;
-      return <LiveLead lead={lead} />;
-    }}
-  </WithRecord>
-);
+export function LeadScreen({ route }: ScreenProps<'Lead'>) {
+  useRecordAhead('lead', route.params.id);
+  return (
+    <WithRecord table="leads" id={route.params.id}>
+      {(lead) => {
+        if (lead.deletedAt) return <RemovedLead lead={lead} />;
+        if (lead.convertedAccountId) return <ConvertedLead lead={lead} accountId={lead.convertedAccountId} />;
+        return <LiveLead lead={lead} />;
+      }}
+    </WithRecord>
+  );
+}

@@ -27,7 +27,7 @@ export function ProductListScreen() {
   const [search, setSearch] = useState('');
   const [active, setActive] = useState<boolean | null>(null);
   const list = usePagedQuery(listProducts, { search, active });
-  const count = useQuery(countProducts, { search, active });
+  const count = useQuery(countProducts, { search, active }, { after: list });
   const add = () => navigation.navigate('ProductForm');
   return (
     <Page title={dotted(t('products.title'), count !== undefined && formatNumber(count))} scrolls={false}>

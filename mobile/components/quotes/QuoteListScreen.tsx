@@ -80,7 +80,7 @@ export function QuoteListScreen() {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useFilters('quotes', DEFAULTS);
   const list = usePagedQuery(listQuotes, { ...filters, search });
-  const count = useQuery(countQuotes, { ...filters, search });
+  const count = useQuery(countQuotes, { ...filters, search }, { after: list });
   const add = () => navigation.navigate('NewQuote');
   return (
     <TabPage
