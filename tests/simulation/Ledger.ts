@@ -37,7 +37,10 @@ export class Ledger {
     const remembered = new Set(tokensIn(history));
     for (const { token, table, id, replaces } of this.typed) {
       const entries = history.filter(({ toValue }) => toValue === token);
-      const places = entries.map(({ recordId, field }) => `${recordId} ${field}`);
+      // A merge that takes a value notes it, and brings along the duplicate's own entry, which is told apart by its time.
+      const places = entries.map(
+        ({ recordId, field, fromDuplicate, at }) => `${recordId} ${field} ${fromDuplicate && at}`,
+      );
       if (!this.resent.has(token))
         assert.equal(new Set(places).size, places.length, `Applied twice: ${token} is in history more than once`);
       const fate = standing.has(token) ? 'stands' : remembered.has(token) ? 'is in history' : 'failed';

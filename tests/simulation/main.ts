@@ -1,24 +1,32 @@
 // Usage: npm run simulate -- [histories = 10000] [first seed = 1]
-import { simulate } from './simulate';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 
 // A new server this often keeps its database small.
-const HISTORIES_PER_SERVER = 100;
+const HISTORIES_PER_SERVER = 50;
 
 const [histories = 10_000, firstSeed = 1] = process.argv.slice(2).map(Number);
 if (!(histories >= 1 && Number.isInteger(histories + firstSeed)))
   throw new Error('Give the number of histories, and the first seed, as whole numbers.');
 
 const totals = {};
-try {
-  for (let done = 0; done < histories;) {
-    const count = Math.min(HISTORIES_PER_SERVER, histories - done);
-    for (const [event, times] of Object.entries(await simulate(firstSeed + done, count)))
-      totals[event] = (totals[event] ?? 0) + times;
-    done += count;
-    console.log(`${done} histories passed`);
+let [begun, passed] = [0, 0];
+
+async function keepOneProcessBusy() {
+  const worker = fork(new URL('worker.ts', import.meta.url));
+  const ended = once(worker, 'exit').then(() => [undefined]);
+  while (begun < histories && !process.exitCode) {
+    const count = Math.min(HISTORIES_PER_SERVER, histories - begun);
+    worker.send({ firstSeed: firstSeed + begun, count });
+    begun += count;
+    const [counts] = await Promise.race([once(worker, 'message'), ended]);
+    if (!counts) return void (process.exitCode = 1);
+    for (const [event, times] of Object.entries(counts)) totals[event] = (totals[event] ?? 0) + times;
+    console.log(`${(passed += count)} histories passed`);
   }
-  console.table(totals);
-} catch (error) {
-  console.error(error.log?.join('\n'), '\n', error.cause ?? error, '\n', error.message);
-  process.exitCode = 1;
+  worker.disconnect();
 }
+
+await Promise.all(Array.from({ length: availableParallelism() }, keepOneProcessBusy));
+if (!process.exitCode) console.table(totals);
