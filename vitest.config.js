@@ -10,6 +10,8 @@ export default defineConfig({
         test: {
           ...patient,
           name: 'node',
+          // As in the built server.
+          setupFiles: ['zod/compile'],
           include: ['{core,server,tests}/**/*.test.ts'],
           exclude: ['tests/operations', '**/node_modules'],
         },

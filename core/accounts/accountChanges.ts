@@ -36,7 +36,7 @@ export const accountRules = defineRules('accounts', {
   async create(change, id, { merge, ...fields }, { ownerId }) {
     if (merge) throw invalid('Save the customer before merging it.');
     await checkFields(change, fields);
-    await change.insert('accounts', id, { ...fields, ownerId });
+    await change.insert('accounts', id, { ownerId, ...fields });
   },
   async update(change, account, { merge, ...fields }) {
     await checkFields(change, fields);

@@ -1,3 +1,4 @@
+import { columnsOf } from '../database/codec';
 import { RowStore } from '../database/rows';
 import { definitionOf, type AnyRow, type Database, type Fields, type Row, type TableName } from '../database/tables';
 import { roundMoney } from '../money/amounts';
@@ -27,6 +28,13 @@ export interface Write {
   before: AnyRow | null;
   after: AnyRow;
 }
+
+const blankRows: Partial<Record<TableName, AnyRow>> = {};
+
+/** Copied whole, since an object that is given this many fields one by one becomes a slow hash table. */
+const blankRow = (table: TableName) => ({
+  ...(blankRows[table] ??= Object.fromEntries(columnsOf[table].map(({ name, initial }) => [name, initial])) as AnyRow),
+});
 
 interface ChangeSetting {
   db: Database;
@@ -82,19 +90,15 @@ export class Change {
 
   async insert<T extends TableName>(table: T, id: string, fields: Fields<T>): Promise<Row<T>> {
     if (await this.find(table, id)) throw new Refusal('not_found', 'This record is not available to you.');
+    const row = blankRow(table);
+    row.createdAt = this.at;
     const { columns, derive } = definitionOf(table);
-    const given: Record<string, unknown> = {
-      createdAt: this.at,
-      ...fields,
-      id,
-      orgId: this.viewer.org.id,
-      updatedAt: this.at,
-    };
-    const row = {} as AnyRow;
-    for (const [name, { kind, initial }] of Object.entries(columns)) {
-      const value = given[name] ?? initial;
-      row[name] = kind === 'money' ? roundMoney(value as string, this.store.currency) : value;
-    }
+    for (const name in fields) if (name in columns) row[name as string] = fields[name] ?? row[name];
+    for (const { name, kind } of columnsOf[table])
+      if (kind === 'money') row[name] = roundMoney(row[name] as string, this.store.currency);
+    row.id = id;
+    row.orgId = this.viewer.org.id;
+    row.updatedAt = this.at;
     Object.assign(row, derive?.(row));
     await this.store.insert(table, row);
     this.writes.set(`${table}/${id}`, { table, before: null, after: row });

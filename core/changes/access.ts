@@ -1,3 +1,4 @@
+import { runPrepared } from '../database/prepared';
 import { untyped } from '../database/rows';
 import type { AnyRow, Row, TableName } from '../database/tables';
 import { DAY_MS } from '../time/calendar';
@@ -18,13 +19,14 @@ export async function inheritedReaders(change: Change, table: TableName, row: An
 export async function guestsOf(change: Change, accountId: string): Promise<string[]> {
   const guests: string[] = [];
   for (const table of guestTables) {
-    const rows = await untyped(change.db)
-      .selectFrom<string>(table)
-      .select('ownerId')
-      .distinct()
-      .where('accountId', '=', accountId)
-      .where((eb) => eb.or([eb('deletedAt', 'is', null), eb('deletedWith', 'is not', null)]))
-      .execute();
+    const build = () =>
+      untyped(change.db)
+        .selectFrom<string>(table)
+        .select('ownerId')
+        .distinct()
+        .where('accountId', '=', accountId)
+        .where((eb) => eb.or([eb('deletedAt', 'is', null), eb('deletedWith', 'is not', null)]));
+    const rows = await runPrepared(change.db, `guests in ${table}`, build, [accountId]);
     guests.push(...rows.map((row) => row.ownerId as string));
   }
   return guests;

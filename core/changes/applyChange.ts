@@ -31,10 +31,12 @@ export function editTime(item: Pick<OutboxItem, 'payload'>, now: string) {
 
 /** The parts of a payload that every table treats alike, apart from the table's own fields. */
 function splitPayload({ table, op, payload }: OutboxItem) {
-  const { updatedAt: _, deletedAt, ...fields } = payload;
-  const ownerId = isOwned(table) ? parseOrRefuse(ownerInput, fields.ownerId) : undefined;
-  if (isOwned(table)) delete fields.ownerId;
-  const deletion = parseOrRefuse(deletionInput, deletedAt);
+  const fields: OutboxItem['payload'] = {};
+  const hasOwner = isOwned(table);
+  for (const name in payload)
+    if (name !== 'updatedAt' && name !== 'deletedAt' && !(hasOwner && name === 'ownerId')) fields[name] = payload[name];
+  const ownerId = hasOwner ? parseOrRefuse(ownerInput, payload.ownerId) : undefined;
+  const deletion = parseOrRefuse(deletionInput, payload.deletedAt);
   return { fields, ownerId, deleted: op === 'delete' || (deletion === undefined ? undefined : deletion !== null) };
 }
 

@@ -13,12 +13,14 @@ export async function runPrepared<Schema, Result>(
   build: () => Compilable<Result>,
   parameters: readonly unknown[],
 ): Promise<Result[]> {
-  const { adapter } = db.getExecutor();
+  const executor = db.getExecutor();
+  const { adapter } = executor;
   let compiled = compiledByEngine.get(adapter);
   if (!compiled) compiledByEngine.set(adapter, (compiled = new Map()));
   let query = compiled.get(key);
   // Callers choose which fields an update sets, so there is no end to the keys.
   if (compiled.size > MAX_COMPILED) compiled.clear();
   if (!query) compiled.set(key, (query = build().compile()));
-  return (await db.executeQuery<Result>({ ...query, parameters } as CompiledQuery<Result>)).rows;
+  const bound = { sql: query.sql, query: query.query, queryId: query.queryId, parameters };
+  return (await executor.provideConnection((connection) => connection.executeQuery<Result>(bound))).rows;
 }

@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
-import { decodeRow, encodeRow } from './codec';
+import { columnsOf, decodeRow, encodeRow, encodeValue } from './codec';
 import { runPrepared } from './prepared';
-import { definitionOf, type AnyRow, type Database, type Row, type TableName } from './tables';
+import type { AnyRow, Database, Row, TableName } from './tables';
 
 /** For SQL whose table and columns are known only at run time. */
 export const untyped = (db: Database) => db as unknown as Kysely<Record<string, Record<string, unknown>>>;
@@ -31,18 +31,13 @@ export class RowStore {
   }
 
   async insert(table: TableName, row: AnyRow) {
-    const stored = encodeRow(table, row, this.currency);
-    const names = Object.keys(definitionOf(table).columns);
+    const columns = columnsOf[table];
     const build = () =>
       untyped(this.db)
         .insertInto(table)
-        .values(Object.fromEntries(names.map((name) => [name, null])));
-    await runPrepared(
-      this.db,
-      `insert ${table}`,
-      build,
-      names.map((name) => stored[name]),
-    );
+        .values(Object.fromEntries(columns.map(({ name }) => [name, null])));
+    const values = columns.map(({ name, kind }) => encodeValue(kind, row[name], this.currency));
+    await runPrepared(this.db, `insert ${table}`, build, values);
   }
 
   async update(table: TableName, id: string, fields: Record<string, unknown>) {

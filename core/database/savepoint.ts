@@ -2,7 +2,7 @@ import { sql, type Kysely } from 'kysely';
 import { runPrepared } from './prepared';
 
 /** A failure, such as a full disk, ended the whole transaction. Nothing more may be run in it. */
-export class TransactionLostError extends Error {}
+class TransactionLostError extends Error {}
 
 /** Runs `work` inside an open transaction so that a throw undoes only its own writes. */
 export async function underSavepoint<Schema, Result>(db: Kysely<Schema>, work: () => Promise<Result>) {

@@ -23,10 +23,10 @@ export async function createDeal(change: Change, id: string, input: z.output<typ
   await checkCustomValues(change, 'deals', input.custom);
   const stage = resolveStage(change.viewer, input.stageId);
   await change.insert('deals', id, {
+    ownerId,
     ...input,
     ...standingIn(stage, input.lostReason, change.at),
     accountId: account.id,
-    ownerId,
     expectedClose: input.expectedClose ?? defaultCloseDate(change.at, change.viewer.org.timeZone),
   });
   await recordStageEntry(change, id, null, stage.id);

@@ -19,7 +19,7 @@ export const leadRules = defineRules('leads', {
     if (merge) throw invalid('Save the lead before merging it.');
     if (conversion || fields.status === 'converted') throw invalid('Save the lead before converting it.', 'status');
     await checkCustomValues(change, 'leads', fields.custom);
-    return change.insert('leads', id, { ...fields, ownerId });
+    return change.insert('leads', id, { ownerId, ...fields });
   },
   async update(change, lead, { conversion, merge, status, ...fields }) {
     refuseIfConverted(lead);

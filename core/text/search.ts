@@ -13,7 +13,7 @@ const withoutAccents = (text: string) =>
 /** Text without case, accents or extra spacing. */
 export function fold(text: string) {
   const lower = /[^ -~]/.test(text) ? withoutAccents(text) : text.toLowerCase();
-  return lower.replace(/\s+/g, ' ').trim();
+  return lower.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** What two names must share to count as the same; also their sort order. */

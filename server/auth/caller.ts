@@ -48,7 +48,7 @@ export function authenticator({ db, directories }: Services) {
       claims = await request.jwtVerify<Claims>().catch(() => Promise.reject<never>(signedOut()));
       verified.set(authorization, claims);
     }
-    request.caller = requireActive(await directories.find(db, claims.org, claims.sub));
+    request.caller = requireActive(await directories.findTogether(db, claims.org, claims.sub));
     if (claims.gen !== request.caller.viewer.user.passwordGeneration) throw signedOut();
   };
 }

@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// First, since it compiles only the schemas that are declared after it.
+import 'zod/compile';
 import { fileURLToPath } from 'node:url';
 import { importKinds } from '@sales-crm/core/transfer/contract';
 import { Argument, Option, program } from 'commander';

@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import helmet from 'helmet';
 import type { App } from './routes';
 
@@ -13,8 +15,13 @@ const contentPolicy = {
   frameAncestors: ["'none'"],
 };
 
-/** Helmet is set up once here; its Fastify plugin would parse the policy again on every request. */
+/** Helmet's headers are the same for every request, so it runs once, on a response that goes nowhere. */
 export function addSecurityHeaders(app: App) {
-  const setHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet({ contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } })(sample.req, sample, () => {});
+  const headers = { ...sample.getHeaders() };
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
 }

@@ -15,7 +15,7 @@ const NO = /^(0|n|no|f|false|off|inactive|nein|falsch|non|faux)$/;
 const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!|#+)$/;
 
 /** Google parts several values in one cell this way. */
-const firstOf = (text: string) => text.split(' ::: ', 1)[0] as string;
+const firstOf = (text: string) => text.replace(/ ::: .*/s, '');
 
 export function refuseOtherCurrency({ currency }: Layout, written: string | null) {
   if (currency && written && written !== currency)

@@ -31,7 +31,10 @@ function differences(record: AnyRow, { sourceId: _, tags, custom, ...fields }: F
   };
 }
 
-/** The edits that one row comes to: the same items that a phone would send. */
+/**
+ * The edits that one row comes to: the same items that a phone would send. No payload begins with a spread, since V8
+ * makes a new hidden class for every such object that then gains a field, which slows all the code that reads it.
+ */
 export class RowEdits {
   readonly edits: { table: TableName; recordId: string; payload: Fields }[] = [];
   outcome: 'created' | 'updated' | 'skipped' = 'skipped';
@@ -53,16 +56,16 @@ export class RowEdits {
     const lead = await this.setting.matcher.lead(fields, owner);
     if (!lead && fields.status === 'converted')
       throw invalid('This lead is already converted. Import it as a customer.');
-    this.put('leads', lead, { ...fields, ownerId: owner });
+    this.put('leads', lead, { ownerId: owner, ...fields });
   }
 
   private async accounts({ fields, contact, links: { owner } }: Draft) {
     const { matcher } = this.setting;
     const [account] = await matcher.accounts(fields, owner);
-    const accountId = this.put('accounts', account, { ...fields, ownerId: owner });
+    const accountId = this.put('accounts', account, { ownerId: owner, ...fields });
     if (!contact) return;
     const known = account && (await matcher.contact(accountId, contact));
-    this.put('contacts', known, known ? contact : { isPrimary: !account, ...contact, accountId });
+    this.put('contacts', known, known ? contact : { accountId, isPrimary: !account, ...contact });
   }
 
   private async deals({ fields, contact, links }: Draft) {
@@ -72,22 +75,22 @@ export class RowEdits {
     deal ??= await matcher.deal(accountId, fields);
     const { kind } = viewer.stages.find(({ id }) => id === links.stage) ?? {};
     const payload: Fields = {
-      ...fields,
       ownerId: links.owner,
       stageId: links.stage,
+      ...fields,
       amount: fields.amount && roundMoney(fields.amount as string, viewer.org.currency),
       lostReason: kind === 'lost' ? (fields.lostReason ?? deal?.lostReason ?? NO_REASON) : undefined,
     };
     if (contact && (!deal || this.setting.duplicates === 'update')) {
       const known = await matcher.contact(accountId, contact);
-      payload.contactId = known?.id ?? this.put('contacts', undefined, { ...contact, accountId });
+      payload.contactId = known?.id ?? this.put('contacts', undefined, { accountId, ...contact });
     }
     const closedOn = links.closedOn ?? (fields.expectedClose as string | undefined);
     if (!deal && closedOn && (kind === 'won' || kind === 'lost')) {
       payload.expectedClose ??= closedOn;
       this.at = instantOn(closedOn, viewer.org.timeZone);
     }
-    this.put('deals', deal, deal ? payload : { ...payload, accountId });
+    this.put('deals', deal, deal ? payload : { accountId, ...payload });
   }
 
   private async products({ fields }: Draft) {
@@ -106,9 +109,8 @@ export class RowEdits {
     const { duplicates, tag, newId } = this.setting;
     const recordId = record?.id ?? newId(this.row, table);
     if (!record) {
-      const isTagged = table !== 'products' && table !== 'contacts';
-      const payload = isTagged ? { ...fields, tags: [...((fields.tags as string[]) ?? []), tag] } : fields;
-      this.edits.push({ table, recordId, payload });
+      if (table !== 'products' && table !== 'contacts') fields.tags = [...((fields.tags as string[]) ?? []), tag];
+      this.edits.push({ table, recordId, payload: fields });
       this.outcome = 'created';
       return recordId;
     }

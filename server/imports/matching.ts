@@ -2,13 +2,13 @@ import { invalid } from '@sales-crm/core/changes/refusal';
 import { decodeRow } from '@sales-crm/core/database/codec';
 import { runPrepared } from '@sales-crm/core/database/prepared';
 import { RowStore, untyped } from '@sales-crm/core/database/rows';
-import type { AnyRow, Database } from '@sales-crm/core/database/tables';
+import type { AnyRow, Database, TableName } from '@sales-crm/core/database/tables';
 import { roundMoney } from '@sales-crm/core/money/amounts';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { phoneKey } from '@sales-crm/core/text/phone';
 import { emailKey, fold, nameKey } from '@sales-crm/core/text/search';
 import type { ImportKind } from '@sales-crm/core/transfer/contract';
-import { sql } from 'kysely';
+import { sql, type Compilable } from 'kysely';
 import type { Fields } from './drafts';
 
 type Owned = Exclude<ImportKind, 'products'>;
@@ -39,7 +39,7 @@ export class Matcher {
     if (known) return known;
     const email = emailKey(textOf(fields.email));
     const sharingEmail = email
-      ? this.mine(await this.live('leads', await this.store.where('leads', 'emailKey', email)))
+      ? this.mine(await this.mentioning('leads', 'emailKey', email, fields.contactName, { contactName: '' }))
       : [];
     const byEmail = sharingEmail.find(
       (lead) =>
@@ -61,7 +61,8 @@ export class Matcher {
   }
 
   async contact(accountId: string, fields: Fields) {
-    const contacts = (await this.store.where('contacts', 'accountId', accountId)).filter(({ deletedAt }) => !deletedAt);
+    const sourceId = fields.sourceId ?? null;
+    const contacts = await this.mentioning('contacts', 'accountId', accountId, fields.name, { sourceId, id: sourceId });
     const email = emailKey(textOf(fields.email));
     const namesakes = contacts.filter(
       ({ name, sourceId }) => sameName(name, fields.name) && agree(sourceId, fields.sourceId),
@@ -75,7 +76,7 @@ export class Matcher {
   /** A yearly "Renewal" is a new deal each year, so the close date must agree too. */
   async deal(accountId: string, fields: Fields) {
     const amount = roundMoney(textOf(fields.amount) || 0, this.viewer.org.currency);
-    const alike = this.mine(await this.live('deals', await this.store.where('deals', 'accountId', accountId))).filter(
+    const alike = this.mine(await this.mentioning('deals', 'accountId', accountId, fields.title)).filter(
       ({ title, expectedClose, sourceId }) =>
         sameName(title, fields.title) && agree(expectedClose, fields.expectedClose) && agree(sourceId, fields.sourceId),
     );
@@ -120,7 +121,7 @@ export class Matcher {
   }
 
   /** This organisation's undeleted records, a merged one standing for its survivor. */
-  private async live(table: ImportKind, records: AnyRow[]) {
+  private async live(table: TableName, records: AnyRow[]) {
     const live: AnyRow[] = [];
     for (let record of records as (AnyRow | undefined)[]) {
       while (record?.mergedIntoId) record = await this.store.get(table, record.mergedIntoId as string);
@@ -129,23 +130,46 @@ export class Matcher {
     return live;
   }
 
-  private async byKey(table: ImportKind, column: string, key: string, contactName?: string) {
-    const { id, currency } = this.viewer.org;
+  /**
+   * The records with a value in a column that may bear a name, or that hold one of the `orElse` values. SQL leaves out
+   * the rest, so that a customer's thousand contacts are not read again for each of her rows.
+   */
+  private mentioning(table: TableName, column: string, value: string, name: unknown, orElse: Fields = {}) {
+    const letters = [...nameKey(textOf(name)).slice(0, 100)].map((letter) =>
+      /[\p{L}\p{N}]/u.test(letter) ? letter : '_',
+    );
+    const pattern = letters.join('');
+    const build = () =>
+      this.select(table, column, value).where((eb) =>
+        eb.or([
+          // SQLite would compile the statement again for each pattern that is bound whole.
+          sql<boolean>`replace("search", ' ', '') like '%' || ${pattern} || '%'`,
+          ...Object.entries(orElse).map(([other, held]) => eb(other, '=', held)),
+        ]),
+      );
+    return this.fetch(table, `match ${table} by name`, build, [value, pattern, ...Object.values(orElse)]);
+  }
+
+  private byKey(table: ImportKind, column: string, key: string, contactName?: string) {
+    const { id } = this.viewer.org;
     const build = () => {
-      const query = untyped(this.db)
-        .selectFrom<string>(table)
-        .selectAll()
-        .where('orgId', '=', id)
-        .where(column, '=', key);
+      const query = this.select(table, column, key).where('orgId', '=', id);
       return contactName === undefined
         ? query
         : query.where(sql<boolean>`lower("contactName") = lower(${contactName})`);
     };
-    const parameters = contactName === undefined ? [id, key] : [id, key, contactName];
-    const stored = await runPrepared(this.db, `match ${table}`, build, parameters);
+    return this.fetch(table, `match ${table}`, build, contactName === undefined ? [key, id] : [key, id, contactName]);
+  }
+
+  private select(table: TableName, column: string, value: string) {
+    return untyped(this.db).selectFrom<string>(table).selectAll().where(column, '=', value);
+  }
+
+  private async fetch(table: TableName, key: string, build: () => Compilable<object>, parameters: unknown[]) {
+    const stored = await runPrepared(this.db, key, build, parameters);
     return this.live(
       table,
-      stored.map((row) => decodeRow(table, row, currency) as AnyRow),
+      stored.map((row) => decodeRow(table, row, this.viewer.org.currency) as AnyRow),
     );
   }
 }

@@ -37,14 +37,29 @@ function phonesByLabel({ head, mapping, kind }: Layout, cells: Cell[]) {
   };
 }
 
+const PARTS = new Set(
+  'firstName middleName lastName phoneLabel currency discontinued outcome addressExtra city region postcode country'.split(
+    ' ',
+  ),
+);
+
 /** Folds the fields that are only parts of another into that one. */
 function joinParts(layout: Layout, parts: Values): Values {
-  const { firstName, middleName, lastName, phoneLabel: _, currency, discontinued, outcome, ...rest } = parts;
-  const { addressExtra, city, region, postcode, country, ...values } = rest;
+  const { firstName, middleName, lastName, currency, discontinued, outcome } = parts;
+  const values: Values = {};
+  for (const key in parts) if (!PARTS.has(key)) values[key] = parts[key];
   refuseOtherCurrency(layout, currency ? String(currency).toUpperCase() : null);
   values.contactName ??= joined(' ', firstName, middleName, lastName);
   if (layout.kind === 'accounts')
-    values.address = joined(', ', values.address, addressExtra, city, region, postcode, country);
+    values.address = joined(
+      ', ',
+      parts.address,
+      parts.addressExtra,
+      parts.city,
+      parts.region,
+      parts.postcode,
+      parts.country,
+    );
   if (layout.kind === 'leads') [values.phone, values.mobile] = [values.phone ?? values.mobile, undefined];
   if (discontinued !== undefined) values.active ??= !discontinued;
   // Pipedrive leaves a won or lost deal in its last stage, and says so in another column.

@@ -52,7 +52,8 @@ function save({ transaction, viewer }: Step, { edits, at }: RowEdits, withSavepo
   const work = () =>
     transaction.change(viewer, id, time, async (change) => {
       try {
-        for (const edit of edits) await applyChange(change, { id, op: 'upsert', ...edit });
+        for (const { table, recordId, payload } of edits)
+          await applyChange(change, { id, op: 'upsert', table, recordId, payload });
       } catch (error) {
         throw error instanceof Refusal && !withSavepoint && change.writes.size > 0 ? new HalfSavedRow() : error;
       }
@@ -87,13 +88,17 @@ async function importSomeRows(step: Step, withSavepoints: boolean) {
     }
   }
 
-  const chunk = await readChunk(db, job, Math.floor(rowsDone(job) / CHUNK_ROWS));
-  for (const row of chunk.slice(rowsDone(job) % CHUNK_ROWS)) {
-    counts[await importRow(row)] += 1;
-    if (!hasTime()) break;
-  }
-  if (refusals.length > 0) await db.insertInto('importRefusals').values(refusals).execute();
-  const isDone = rowsDone({ ...job, ...counts }) === job.total;
+  let done = rowsDone(job);
+  do {
+    const chunk = await readChunk(db, job, Math.floor(done / CHUNK_ROWS));
+    for (const row of chunk.slice(done % CHUNK_ROWS)) {
+      counts[await importRow(row)] += 1;
+      done += 1;
+      if (!hasTime()) break;
+    }
+    if (refusals.length > 0) await db.insertInto('importRefusals').values(refusals.splice(0)).execute();
+  } while (done < job.total && hasTime());
+  const isDone = done === job.total;
   if (isDone) await db.deleteFrom('importChunks').where('importId', '=', job.id).execute();
   return updateJob(db, job, { ...counts, status: isDone ? 'done' : 'running' });
 }

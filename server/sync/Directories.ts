@@ -1,3 +1,4 @@
+import { setImmediate as othersArrived } from 'node:timers/promises';
 import { runPrepared } from '@sales-crm/core/database/prepared';
 import { sharedTables } from '@sales-crm/core/database/tables';
 import { loadDirectory, viewerOf, type Directory, type Viewer } from '@sales-crm/core/team/directory';
@@ -21,9 +22,15 @@ export class Roster {
 export const loadRoster = async (db: ServerDatabase, orgId: string) =>
   new Roster(await loadDirectory(sharedTables(db), orgId));
 
+async function readState(db: ServerDatabase, orgId: string) {
+  const build = () => db.selectFrom('orgStates').selectAll().where('orgId', '=', orgId);
+  return (await runPrepared(db, 'org state', build, [orgId]))[0];
+}
+
 /** Caches directories under their stamp, which every request reads afresh, so no process can act on a stale one. */
 export class Directories {
   private readonly cache = new LRUCache<string, { version: string; roster: Roster }>({ max: 200 });
+  private readonly nextReads = new Map<string, Promise<OrgState | undefined>>();
 
   async roster(db: ServerDatabase, { orgId, directoryStamp, epoch }: OrgState) {
     const version = `${epoch}.${directoryStamp}`;
@@ -36,8 +43,23 @@ export class Directories {
 
   /** A user as the database has her now, whether or not she is active. */
   async find(db: ServerDatabase, orgId: string, userId: string) {
-    const build = () => db.selectFrom('orgStates').selectAll().where('orgId', '=', orgId);
-    const [state] = await runPrepared(db, 'org state', build, [orgId]);
+    return this.userIn(db, await readState(db, orgId), userId);
+  }
+
+  /** The same, outside a transaction. Requests that arrive together share one read, which begins after the last. */
+  async findTogether(db: ServerDatabase, orgId: string, userId: string) {
+    let read = this.nextReads.get(orgId);
+    if (!read) {
+      read = othersArrived().then(() => {
+        this.nextReads.delete(orgId);
+        return readState(db, orgId);
+      });
+      this.nextReads.set(orgId, read);
+    }
+    return this.userIn(db, await read, userId);
+  }
+
+  private async userIn(db: ServerDatabase, state: OrgState | undefined, userId: string) {
     const viewer = state && (await this.roster(db, state)).viewer(userId);
     return state && viewer ? { state, viewer } : null;
   }

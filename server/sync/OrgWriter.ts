@@ -1,4 +1,3 @@
-import { TransactionLostError, underSavepoint } from '@sales-crm/core/database/savepoint';
 import type { ServerDatabase } from '../database/tables';
 import type { Directories } from './Directories';
 import { OrgTransaction } from './OrgTransaction';
@@ -12,8 +11,8 @@ interface Job {
 const JOBS_PER_COMMIT = 200;
 
 /**
- * Runs every stamped write. Jobs that arrive together share one commit under their organisation's lock,
- * each under its own savepoint, and none is answered before that commit.
+ * Runs every stamped write. Jobs that arrive together share one commit under their organisation's lock, and none is
+ * answered before that commit. A job may be run again, so it must have no effect outside its transaction.
  */
 export class OrgWriter {
   private readonly queues = new Map<string, Job[]>();
@@ -35,33 +34,30 @@ export class OrgWriter {
 
   private async drain(orgId: string) {
     const queue = this.queues.get(orgId) ?? [];
-    const jobs = queue.splice(0, JOBS_PER_COMMIT);
-    try {
-      for (const answer of await this.commit(orgId, jobs)) answer();
-    } catch (error) {
-      for (const job of jobs) job.reject(error);
-    }
+    await this.commit(orgId, queue.splice(0, JOBS_PER_COMMIT));
     // Yielding between commits lets other requests in, and lets more jobs gather.
     if (queue.length > 0) setImmediate(() => void this.drain(orgId));
     else this.queues.delete(orgId);
   }
 
-  private commit(orgId: string, jobs: Job[]) {
-    return this.db.transaction().execute(async (db) => {
-      const transaction = await OrgTransaction.lock(db, orgId, this.directories, this.clock);
-      const answers: (() => void)[] = [];
-      for (const job of jobs) {
-        try {
-          const result = await underSavepoint(transaction.db, () => job.work(transaction));
-          answers.push(() => job.resolve(result));
-        } catch (error) {
-          if (error instanceof TransactionLostError) throw error;
-          await transaction.recover();
-          answers.push(() => job.reject(error));
-        }
-      }
-      await transaction.finish();
-      return answers;
-    });
+  /** A savepoint for each job would cost more than repeating the others on the rare occasion that one fails. */
+  private async commit(orgId: string, jobs: Job[]) {
+    if (jobs.length === 0) return;
+    const results: unknown[] = [];
+    let running: Job | undefined;
+    try {
+      await this.db.transaction().execute(async (db) => {
+        const transaction = await OrgTransaction.lock(db, orgId, this.directories, this.clock);
+        for (running of jobs) results.push(await running.work(transaction));
+        running = undefined;
+        await transaction.finish();
+      });
+      jobs.forEach((job, position) => job.resolve(results[position]));
+    } catch (error) {
+      if (!running) return jobs.forEach((job) => job.reject(error));
+      await this.commit(orgId, jobs.slice(0, results.length));
+      running.reject(error);
+      await this.commit(orgId, jobs.slice(results.length + 1));
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { Client } from '../../demo/client';
 import { download, finish, importFile, uploadFile } from '../../demo/importing';
@@ -141,8 +142,11 @@ test('after a failure in mid-import, other processes finish it together with no 
   await rep.call('POST', `/imports/${id}/start`, {});
   const { change } = OrgTransaction.prototype;
   let saves = 0;
-  const failing = vi.spyOn(OrgTransaction.prototype, 'change').mockImplementation(function (...args) {
-    return ++saves > 1200 ? Promise.reject(new Error('The disk is full')) : change.apply(this, args);
+  const failing = vi.spyOn(OrgTransaction.prototype, 'change').mockImplementation(async function (...args) {
+    if (++saves > 1200) throw new Error('The disk is full');
+    // A slow row uses up its step, which then commits.
+    if (saves === 1000) await pause(400);
+    return change.apply(this, args);
   });
   await expect(finish(rep, id)).rejects.toThrow('could not do this just now');
   failing.mockRestore();
@@ -156,6 +160,19 @@ test('after a failure in mid-import, other processes finish it together with no 
   await other.close();
   expect(report).toMatchObject({ status: 'done', created: 1500, skipped: 0, refused: 0 });
   expect(await rep.all('leads')).toHaveLength(1500);
+});
+
+test('names with wildcards in them find their own contacts and deals again, and no others', async () => {
+  const { rep } = await server.firm();
+  const names = ['100% Ann', 'A_n', 'Ann', 'Back\\', 'Ünal 🙂 Öz'];
+  const file = (header) => [header, ...names.map((name) => `Acme,${name}`)].join('\n');
+  for (const [kind, header] of [
+    ['accounts', 'Customer,Contact'],
+    ['deals', 'Customer,Deal'],
+  ]) {
+    expect(await importFile(rep, kind, file(header))).toMatchObject({ created: names.length });
+    expect(await importFile(rep, kind, file(header).toUpperCase())).toMatchObject({ skipped: names.length });
+  }
 });
 
 test('deleting an import removes what it added, apart from what is now in use', async () => {

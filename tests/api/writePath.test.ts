@@ -87,6 +87,26 @@ test.each([
   expect((await rep.sync(since)).rows).toEqual({});
 });
 
+test('a job that fails takes none of the others in its commit with it, and leaves nothing behind', async () => {
+  const { admin } = await server.firm();
+  const { orgId } = await admin.save('leads', { company: 'First' });
+  const outcomes = await Promise.allSettled(
+    ['A', 'Bad', 'B', 'Bad', 'Bad', 'C'].map((company) =>
+      server.services.writer.submit(orgId, async (transaction) => {
+        await transaction.change(transaction.viewer(admin.id), randomUUID(), transaction.now, (change) =>
+          change.insert('leads', randomUUID(), { company, ownerId: admin.id }),
+        );
+        if (company === 'Bad') throw new Error('failed');
+        return company;
+      }),
+    ),
+  );
+  expect(
+    outcomes.map((outcome) => (outcome.status === 'fulfilled' ? outcome.value : outcome.reason.message)).join(),
+  ).toBe('A,failed,B,failed,failed,C');
+  expect((await admin.all('leads')).map(({ company }) => company).sort()).toEqual(['A', 'B', 'C', 'First']);
+});
+
 test('the API describes itself', async () => {
   const { admin } = await server.firm();
   const { paths } = await admin.call('GET', '/openapi.json');
