@@ -187,7 +187,7 @@ test('a review on a train: targets, forecast, changes, losses and a rep’s page
   await app.tap('Comment on Line upgrade');
   await app.fill({ Comment: 'Ask for the budget' });
   await app.tap('Close');
-  await app.tap('Comment on Line upgrade');
+  await app.sees('What you typed here has not been saved.');
   await app.tap('Send comment');
   await app.tap('Back');
   await app.tab('Board');

@@ -1,21 +1,15 @@
 import { LINE_LIMIT } from '@sales-crm/core/changes/inputs';
-import { followUps, followUpTime, outcomeInput, outcomesOf, type Attempt } from '@sales-crm/core/contact/outcome';
-import { useState } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { followUpTime, outcomeInput, outcomesOf, type Attempt } from '@sales-crm/core/contact/outcome';
 import { dotted, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { keepAttempt, logAttempt } from '../../store/contact';
 import { showDone } from '../../store/toasts';
-import { Button } from '../common/Button';
 import { CheckField, ChipsField } from '../common/fields/ChoiceFields';
-import { DateField } from '../common/fields/DateField';
 import { TextField } from '../common/fields/TextField';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
-
-const followUpOptions = followUps.map((value) => ({ value, label: t(`contact.followUps.${value}`) }));
+import { FollowUpFields } from './FollowUpFields';
 
 // Cut by whole characters, each of which may take two units of the limit.
 const fitTitle = (title: string) =>
@@ -32,14 +26,11 @@ export function OutcomeSheet({ attempt, onClose }: { attempt: Attempt; onClose()
     pickedAt: followUpTime('tomorrow', new Date()),
     finishesTask: task !== undefined && task.type !== 'meeting' && task.type !== 'visit',
   });
-  const followUp = useWatch({ control: form.control, name: 'followUp' });
-  const [isLeaving, setLeaving] = useState(false);
 
   async function discard() {
     await keepAttempt(null);
     onClose();
   }
-  const dismiss = () => (form.getValues('notes') === message ? void discard() : setLeaving(true));
   const log = submit(async (answers) => {
     const name = person ?? company;
     const titles = {
@@ -51,37 +42,22 @@ export function OutcomeSheet({ attempt, onClose }: { attempt: Attempt; onClose()
     showDone(t(answers.followUp === 'none' ? 'contact.logged' : 'contact.loggedWithFollowUp'));
   });
 
-  const footer = (
-    <>
-      <FormError />
-      {isLeaving && (
-        <Text role="alert" size="small" className="text-center">
-          {t('contact.unsavedNote')}
-        </Text>
-      )}
-      <Button label={t('common.save')} onPress={log} />
-      {isLeaving && <Button label={t('common.discard')} kind="danger" onPress={discard} />}
-    </>
-  );
   return (
-    <FormProvider {...form}>
-      <Sheet title={t(`contact.howWasIt.${channel}`)} onClose={dismiss} footer={footer}>
-        <Text size="small" tone="quiet">
-          {dotted(person !== company && person, company, formatDayAndTime(startedAt))}
-        </Text>
-        <ChipsField
-          name="outcome"
-          label={t('contact.outcome')}
-          options={outcomes.map((value) => ({
-            value,
-            label: t(value === 'reached' && channel !== 'call' ? 'contact.replied' : `contact.outcomes.${value}`),
-          }))}
-        />
-        <TextField name="notes" label={t('contact.notes')} kind="notes" />
-        <ChipsField name="followUp" label={t('contact.followUp')} options={followUpOptions} />
-        {followUp === 'pick' && <DateField name="pickedAt" label={t('contact.followUpTime')} withTime />}
-        {task && <CheckField name="finishesTask" label={t('contact.finishTask', { title: task.title })} />}
-      </Sheet>
-    </FormProvider>
+    <FormSheet title={t(`contact.howWasIt.${channel}`)} form={form} writtenIn="notes" onSubmit={log} onClose={discard}>
+      <Text size="small" tone="quiet">
+        {dotted(person !== company && person, company, formatDayAndTime(startedAt))}
+      </Text>
+      <ChipsField
+        name="outcome"
+        label={t('contact.outcome')}
+        options={outcomes.map((value) => ({
+          value,
+          label: t(value === 'reached' && channel !== 'call' ? 'contact.replied' : `contact.outcomes.${value}`),
+        }))}
+      />
+      <TextField name="notes" label={t('contact.notes')} kind="notes" />
+      <FollowUpFields />
+      {task && <CheckField name="finishesTask" label={t('contact.finishTask', { title: task.title })} />}
+    </FormSheet>
   );
 }

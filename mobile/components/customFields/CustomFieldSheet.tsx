@@ -1,14 +1,13 @@
 import { customFieldInput, customFieldTypes, type CustomisableTable } from '@sales-crm/core/customFields/schema';
 import type { Row } from '@sales-crm/core/database/tables';
 import { useState } from 'react';
-import { FormProvider, useController, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
 import { newId, removeWithUndo, save, saveAll } from '../../store/edits';
 import { Button } from '../common/Button';
 import { CheckRow, ChipsField } from '../common/fields/ChoiceFields';
 import { TextBox, TextField, useTypedText } from '../common/fields/TextField';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { useForm } from '../common/useForm';
 
 const typeOptions = customFieldTypes.map((value) => ({ value, label: t(`customFields.types.${value}`) }));
@@ -57,31 +56,28 @@ export function CustomFieldSheet({ table, field, onClose }: Props) {
     onClose();
   });
   const remove = (id: string) => (onClose(), removeWithUndo('customFields', [id], t('customFields.removed')));
-  const footer = (
-    <>
-      <FormError />
-      <Button label={t('common.save')} onPress={store} />
-      {field && <Button label={t('common.delete')} kind="danger" onPress={() => remove(field.id)} />}
-    </>
-  );
   return (
-    <FormProvider {...form}>
-      <Sheet title={t(field ? 'customFields.editTitle' : 'customFields.add')} footer={footer} onClose={onClose}>
-        <TextField name="label" label={t('customFields.label')} required autoFocus={!field} />
-        {!field && <ChipsField name="type" label={t('customFields.type')} options={typeOptions} />}
-        {type === 'choice' && <ChoicesField />}
-        {!field &&
-          table === 'leads' &&
-          CONVERTED_INTO.map((each) => (
-            <CheckRow
-              key={each}
-              label={t(`customFields.alsoFor.${each}`)}
-              hint={t('customFields.alsoForHint')}
-              checked={twins[each]}
-              onChange={(checked) => setTwins({ ...twins, [each]: checked })}
-            />
-          ))}
-      </Sheet>
-    </FormProvider>
+    <FormSheet
+      title={t(field ? 'customFields.editTitle' : 'customFields.add')}
+      form={form}
+      onSubmit={store}
+      footer={field && <Button label={t('common.delete')} kind="danger" onPress={() => remove(field.id)} />}
+      onClose={onClose}
+    >
+      <TextField name="label" label={t('customFields.label')} required autoFocus={!field} />
+      {!field && <ChipsField name="type" label={t('customFields.type')} options={typeOptions} />}
+      {type === 'choice' && <ChoicesField />}
+      {!field &&
+        table === 'leads' &&
+        CONVERTED_INTO.map((each) => (
+          <CheckRow
+            key={each}
+            label={t(`customFields.alsoFor.${each}`)}
+            hint={t('customFields.alsoForHint')}
+            checked={twins[each]}
+            onChange={(checked) => setTwins({ ...twins, [each]: checked })}
+          />
+        ))}
+    </FormSheet>
   );
 }

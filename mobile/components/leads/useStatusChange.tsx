@@ -1,13 +1,9 @@
 import { disqualificationInput, type LeadStatus } from '@sales-crm/core/leads/schema';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
 import { saveAll } from '../../store/edits';
-import { Button } from '../common/Button';
-import { Chip, ChipRow } from '../common/Chips';
-import { TextField } from '../common/fields/TextField';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { ReasonField } from '../common/fields/ReasonField';
+import { FormSheet } from '../common/FormSheet';
 import { useForm } from '../common/useForm';
 
 const usualReasons = Object.values(t('leads.reasons', { returnObjects: true }));
@@ -16,22 +12,15 @@ function ReasonSheet({ onGiven, onClose }: { onGiven(reason: string): Promise<vo
   const { form, submit } = useForm(disqualificationInput, { reason: '' });
   const give = submit(({ reason }) => onGiven(reason));
   return (
-    <FormProvider {...form}>
-      <Sheet title={t('leads.whyDisqualified')} onClose={onClose}>
-        <ChipRow wrap>
-          {usualReasons.map((reason) => (
-            <Chip
-              key={reason}
-              label={reason}
-              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-            />
-          ))}
-        </ChipRow>
-        <TextField name="reason" label={t('leads.reason')} required />
-        <FormError />
-        <Button label={t('leads.disqualify')} onPress={give} />
-      </Sheet>
-    </FormProvider>
+    <FormSheet
+      title={t('leads.whyDisqualified')}
+      form={form}
+      submitLabel={t('leads.disqualify')}
+      onSubmit={give}
+      onClose={onClose}
+    >
+      <ReasonField name="reason" label={t('leads.reason')} usual={usualReasons} />
+    </FormSheet>
   );
 }
 

@@ -3,17 +3,15 @@ import type { OwnedTable } from '@sales-crm/core/changes/ownership';
 import { previewReassignment, type Moving } from '@sales-crm/core/reports/reassignment';
 import { activeTeam } from '@sales-crm/core/team/directory';
 import { countOpenWork } from '@sales-crm/core/team/transfer';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { save, saveAll } from '../../store/edits';
 import { useQuery, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
-import { Button } from '../common/Button';
 import { PickerField } from '../common/fields/ChoiceFields';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
 
@@ -62,25 +60,20 @@ export function ReassignSheet({ table, ids, onClose, onDone }: Props) {
     showDone(t('oversight.reassign.done', { name: viewer.users.get(ownerId)?.name ?? '' }));
   });
   return (
-    <FormProvider {...form}>
-      <Sheet
-        title={from ? t('oversight.reassign.allOf', { name: from.name }) : t('oversight.reassign.title')}
-        onClose={onClose}
-        footer={
-          <>
-            <FormError />
-            <Button label={t('oversight.reassign.confirm')} onPress={reassign} />
-          </>
-        }
-      >
-        <PickerField name="ownerId" label={t('oversight.reassign.to')} options={options} />
-        <Preview moving={chosen ?? allWork} />
-        {(table === 'users' || table === 'accounts') && (
-          <Text size="small" tone="quiet">
-            {t('oversight.reassign.stays')}
-          </Text>
-        )}
-      </Sheet>
-    </FormProvider>
+    <FormSheet
+      title={from ? t('oversight.reassign.allOf', { name: from.name }) : t('oversight.reassign.title')}
+      form={form}
+      submitLabel={t('oversight.reassign.confirm')}
+      onSubmit={reassign}
+      onClose={onClose}
+    >
+      <PickerField name="ownerId" label={t('oversight.reassign.to')} options={options} />
+      <Preview moving={chosen ?? allWork} />
+      {(table === 'users' || table === 'accounts') && (
+        <Text size="small" tone="quiet">
+          {t('oversight.reassign.stays')}
+        </Text>
+      )}
+    </FormSheet>
   );
 }

@@ -1,17 +1,14 @@
 import { targetEdits } from '@sales-crm/core/targets/months';
 import { targetInput } from '@sales-crm/core/targets/schema';
 import type { User } from '@sales-crm/core/team/directory';
-import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { saveAll } from '../../store/edits';
 import { showDone } from '../../store/toasts';
-import { Button } from '../common/Button';
 import { ChipsField } from '../common/fields/ChoiceFields';
 import { DecimalField } from '../common/fields/TextField';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { useForm } from '../common/useForm';
 import { formatMonth } from '../reports/figures';
 
@@ -36,20 +33,14 @@ export function TargetSheet({
     showDone(t('oversight.target.saved'));
   });
   return (
-    <FormProvider {...form}>
-      <Sheet
-        title={dotted(user.name, formatMonth(month, 'full'))}
-        onClose={onClose}
-        footer={
-          <>
-            <FormError />
-            <Button label={t('common.save')} onPress={saveTarget} />
-          </>
-        }
-      >
-        <DecimalField name="amount" label={t('oversight.target.amount')} autoFocus />
-        <ChipsField name="months" label={t('oversight.target.appliesTo')} options={spans} />
-      </Sheet>
-    </FormProvider>
+    <FormSheet
+      title={dotted(user.name, formatMonth(month, 'full'))}
+      form={form}
+      onSubmit={saveTarget}
+      onClose={onClose}
+    >
+      <DecimalField name="amount" label={t('oversight.target.amount')} autoFocus />
+      <ChipsField name="months" label={t('oversight.target.appliesTo')} options={spans} />
+    </FormSheet>
   );
 }

@@ -23,6 +23,7 @@ import { Icon } from '../common/Icon';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
+import { toggled } from '../leads/SelectMark';
 import { CommentSheet } from '../oversight/CommentSheet';
 import { ReassignSheet } from '../oversight/ReassignSheet';
 import { useMoney } from './figures';
@@ -76,13 +77,11 @@ function Records({ slice }: { slice: Slice }) {
   const [chosen, setChosen] = useState<string[] | null>(null);
   const [isReassigning, setReassigning] = useState(false);
   const [commented, setCommented] = useState<Listed | null>(null);
-  const [drafts, setDrafts] = useState<Record<string, string>>({});
   const maySelect =
     viewer.user.role !== 'rep' &&
     table !== 'activities' &&
     Boolean(list.rows?.some((row) => row.table !== 'handovers'));
-  const toggle = (id: string) =>
-    setChosen(chosen?.includes(id) ? chosen.filter((each) => each !== id) : [...(chosen ?? []), id]);
+  const toggle = (id: string) => setChosen(toggled(chosen ?? [], id));
 
   function actionFor(row: Listed) {
     if (chosen) return <Icon name={chosen.includes(row.recordId) ? 'check-circle' : 'circle'} />;
@@ -148,11 +147,7 @@ function Records({ slice }: { slice: Slice }) {
           dealId={commented.recordId}
           dealTitle={commented.title}
           ownerName={viewer.users.get(commented.ownerId)?.name ?? ''}
-          draft={drafts[commented.recordId] ?? ''}
-          onClose={(draft) => {
-            setDrafts({ ...drafts, [commented.recordId]: draft });
-            setCommented(null);
-          }}
+          onClose={() => setCommented(null)}
         />
       )}
     </Page>

@@ -1,16 +1,13 @@
 import { countDeals } from '@sales-crm/core/deals/queries';
 import { stageInput } from '@sales-crm/core/deals/schema';
 import { stagesOfKind, type Stage } from '@sales-crm/core/deals/stageMoves';
-import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { save } from '../../store/edits';
 import { useQuery, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
-import { Button } from '../common/Button';
 import { ChipsField } from '../common/fields/ChoiceFields';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
 
@@ -28,17 +25,20 @@ export function RemoveStageSheet({ stage, onClose }: { stage: Stage; onClose(): 
     showDone(t('deals.stages.removed', { name: stage.name }));
   });
   return (
-    <Sheet title={t('deals.stages.removeTitle', { name: stage.name })} onClose={onClose}>
-      <FormProvider {...form}>
-        {count !== undefined && (
-          <Text>
-            {count > 0 ? t('deals.stages.holds', { deals: t('deals.count', { count }) }) : t('deals.stages.holdsNone')}
-          </Text>
-        )}
-        <ChipsField name="replacedById" label={t('deals.stages.destination')} options={options} required />
-        <FormError />
-        <Button kind="danger" label={t('deals.stages.remove')} onPress={remove} />
-      </FormProvider>
-    </Sheet>
+    <FormSheet
+      title={t('deals.stages.removeTitle', { name: stage.name })}
+      form={form}
+      submitLabel={t('deals.stages.remove')}
+      destructive
+      onSubmit={remove}
+      onClose={onClose}
+    >
+      {count !== undefined && (
+        <Text>
+          {count > 0 ? t('deals.stages.holds', { deals: t('deals.count', { count }) }) : t('deals.stages.holdsNone')}
+        </Text>
+      )}
+      <ChipsField name="replacedById" label={t('deals.stages.destination')} options={options} required />
+    </FormSheet>
   );
 }

@@ -1,12 +1,9 @@
 import { invitation, type IssuedCode } from '@sales-crm/core/team/credentials';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { createInvite } from '../../store/team';
-import { Button } from '../common/Button';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { useForm } from '../common/useForm';
 import { CodeSheet } from './CodeSheet';
 import { PositionFields } from './PositionFields';
@@ -17,15 +14,14 @@ export function InviteSheet({ onClose }: { onClose(): void }) {
   const { form, submit } = useForm(invitation, { role: 'rep', managerId: user.role === 'admin' ? null : user.id });
   if (issued) return <CodeSheet kind="invite" issued={issued} onClose={onClose} />;
   return (
-    <Sheet title={t('team.invite')} onClose={onClose}>
-      <FormProvider {...form}>
-        <PositionFields />
-        <FormError />
-        <Button
-          label={t('team.createCode')}
-          onPress={submit(async (values) => setIssued(await createInvite(values)))}
-        />
-      </FormProvider>
-    </Sheet>
+    <FormSheet
+      title={t('team.invite')}
+      form={form}
+      submitLabel={t('team.createCode')}
+      onSubmit={submit(async (values) => setIssued(await createInvite(values)))}
+      onClose={onClose}
+    >
+      <PositionFields />
+    </FormSheet>
   );
 }

@@ -2,17 +2,14 @@ import { invalid } from '@sales-crm/core/changes/refusal';
 import { activeTeam, type User } from '@sales-crm/core/team/directory';
 import { userInput } from '@sales-crm/core/team/schema';
 import { countOpenWork } from '@sales-crm/core/team/transfer';
-import { FormProvider } from 'react-hook-form';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { save } from '../../store/edits';
 import { useQuery, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
-import { Button } from '../common/Button';
 import { Detail } from '../common/Card';
 import { PickerField } from '../common/fields/ChoiceFields';
-import { FormError } from '../common/FormPage';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
 
@@ -28,32 +25,31 @@ export function TransferSheet({ user, deactivates, onClose }: { user: User; deac
   const colleagues = activeTeam(viewer).filter(({ id }) => id !== user.id);
   const action = deactivates ? 'deactivate' : 'transfer';
   const confirm = submit(async ({ transferToId }) => {
-    if (!transferToId && (kinds.length > 0 || !deactivates)) throw invalid(t('team.chooseHeir'), 'transferToId');
+    if (!transferToId && (!counts || kinds.length > 0 || !deactivates))
+      throw invalid(t('team.chooseHeir'), 'transferToId');
     await save('users', { transferToId: transferToId ?? undefined, active: deactivates ? false : undefined }, user.id);
     onClose();
     showDone(t(`team.${action}.done`, { name: user.name }));
   });
   return (
-    <Sheet title={t(`team.${action}.title`, { name: user.name })} onClose={onClose}>
-      <FormProvider {...form}>
-        <Text>{t(`team.${action}.body`)}</Text>
-        <Detail label={t('team.openWork')} value={counts ? summary || t('common.none') : t('common.loading')} />
-        <PickerField
-          name="transferToId"
-          label={t('team.heir')}
-          options={[
-            { value: null, label: t('common.choose') },
-            ...colleagues.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-        />
-        <FormError />
-        <Button
-          label={t(`team.${action}.button`)}
-          kind={deactivates ? 'danger' : 'main'}
-          disabled={!counts}
-          onPress={confirm}
-        />
-      </FormProvider>
-    </Sheet>
+    <FormSheet
+      title={t(`team.${action}.title`, { name: user.name })}
+      form={form}
+      submitLabel={t(`team.${action}.button`)}
+      destructive={deactivates}
+      onSubmit={confirm}
+      onClose={onClose}
+    >
+      <Text>{t(`team.${action}.body`)}</Text>
+      <Detail label={t('team.openWork')} value={counts ? summary || t('common.none') : t('common.loading')} />
+      <PickerField
+        name="transferToId"
+        label={t('team.heir')}
+        options={[
+          { value: null, label: t('common.choose') },
+          ...colleagues.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+    </FormSheet>
   );
 }

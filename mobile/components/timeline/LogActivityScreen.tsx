@@ -1,5 +1,5 @@
 import { relatedTables, type RelatedType } from '@sales-crm/core/activities/schema';
-import { followUps, followUpTime } from '@sales-crm/core/contact/outcome';
+import { followUpTime } from '@sales-crm/core/contact/outcome';
 import { logEdits, logInput } from '@sales-crm/core/history/logging';
 import { recordName } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
@@ -9,18 +9,15 @@ import { t } from '../../i18n/i18n';
 import { newId, saveAll } from '../../store/edits';
 import { useRecord } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
-import { ChipsField } from '../common/fields/ChoiceFields';
-import { DateField } from '../common/fields/DateField';
 import { RecordField } from '../common/fields/RecordField';
 import { TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
 import { useGoBack } from '../common/Page';
 import { useForm } from '../common/useForm';
 import { WithRecord } from '../common/WithRecord';
+import { FollowUpFields } from '../contact/FollowUpFields';
 import { ActivityFields } from './ActivityFields';
 import { LoggedActivity } from './LoggedActivity';
-
-const followUpOptions = followUps.map((value) => ({ value, label: t(`contact.followUps.${value}`) }));
 
 function NewActivity({ relatedType = 'account', relatedId: given }: { relatedType?: RelatedType; relatedId?: string }) {
   const goBack = useGoBack();
@@ -54,8 +51,7 @@ function NewActivity({ relatedType = 'account', relatedId: given }: { relatedTyp
     >
       {!given && <RecordField name="relatedId" label={t(`customers.bin.kind.${table}`)} table={table} required />}
       <ActivityFields accountId={accountId} />
-      <ChipsField name="followUp" label={t('contact.followUp')} options={followUpOptions} />
-      {followUp === 'pick' && <DateField name="pickedAt" label={t('contact.followUpTime')} withTime />}
+      <FollowUpFields />
       {followUp !== 'none' && <TextField name="followUpTitle" label={t('timeline.nextStep')} required />}
     </FormPage>
   );

@@ -32,7 +32,6 @@ export const contact = {
   followUpTitle: 'Follow up with {{name}}',
   logged: 'Logged',
   loggedWithFollowUp: 'Logged, with a follow-up',
-  unsavedNote: 'Your note has not been saved.',
   templates: {
     title: 'Message templates',
     empty: 'No templates yet',

@@ -1,13 +1,10 @@
 import { lineValuesInput } from '@sales-crm/core/quotes/input';
-import { FormProvider } from 'react-hook-form';
 import { formatNumber } from '../../../i18n/format';
 import { t } from '../../../i18n/i18n';
 import { useViewer } from '../../../store/hooks';
 import type { Draft } from '../../../store/quoteDraft';
-import { Button } from '../../common/Button';
 import { DecimalField } from '../../common/fields/TextField';
-import { FormError } from '../../common/FormPage';
-import { Sheet } from '../../common/Sheet';
+import { FormSheet } from '../../common/FormSheet';
 import { useForm } from '../../common/useForm';
 
 const discountInput = lineValuesInput.pick({ discountPct: true });
@@ -19,17 +16,19 @@ export function DiscountSheet({ draft, lineIds, onClose }: { draft: Draft; lineI
     draft.save({ lines: lineIds.map((id) => ({ id, discountPct })) }).then(onClose),
   );
   return (
-    <Sheet title={t('quotes.discountAll')} onClose={onClose}>
-      <FormProvider {...form}>
-        <DecimalField
-          name="discountPct"
-          label={t('quotes.discountPct')}
-          hint={t('quotes.discountAllHint', { limit })}
-          autoFocus
-        />
-        <FormError />
-        <Button label={t('quotes.apply')} onPress={apply} />
-      </FormProvider>
-    </Sheet>
+    <FormSheet
+      title={t('quotes.discountAll')}
+      form={form}
+      submitLabel={t('quotes.apply')}
+      onSubmit={apply}
+      onClose={onClose}
+    >
+      <DecimalField
+        name="discountPct"
+        label={t('quotes.discountPct')}
+        hint={t('quotes.discountAllHint', { limit })}
+        autoFocus
+      />
+    </FormSheet>
   );
 }
