@@ -175,7 +175,7 @@ test('a colleague’s deal on one’s own customer is read-only and not on the b
   await expect(app.button(/^(Won|Lost|Move to .*|Plan a step)$/)).toHaveCount(0);
 });
 
-test('a manager filters the team’s deals, and her view is remembered', async ({ server, phoneOf }) => {
+test('a manager’s filters are remembered, and she reassigns and deletes a deal', async ({ server, phoneOf }) => {
   const firm = await seedDemo(server.address, `${crypto.randomUUID()}.example`);
   const app = await phoneOf(firm.manager);
   await app.tab('Pipeline');
@@ -196,6 +196,23 @@ test('a manager filters the team’s deals, and her view is remembered', async (
   await app.shot('deal');
   await column(app, 'Stage history').scrollIntoViewIfNeeded();
   await app.shot('deal-history');
+
+  const stored = async () => (await firm.manager.all('deals')).find(({ title }) => title === 'Conveyor belts');
+  await app.tap('More actions');
+  await app.tap('Reassign');
+  await app.field('New owner').selectOption({ label: 'Rep North' });
+  await app.shot('deal-reassign');
+  await app.tap('Reassign');
+  await app.sees('Reassigned to Rep North');
+  await expect.poll(stored).toMatchObject({ ownerId: firm.rep.id });
+  await app.shot('deal-reassigned');
+  await app.tap('More actions');
+  await app.tap('Delete');
+  await app.sees('Deal deleted');
+  await app.shot('deal-deleted');
+  await expect.poll(stored).toMatchObject({ deletedAt: expect.any(String) });
+  await app.tap('Undo');
+  await expect.poll(stored).toMatchObject({ deletedAt: null });
 });
 
 test('long names fit a narrow phone, and a wide window drags with a mouse', async ({ firm, phoneOf }) => {
@@ -225,7 +242,7 @@ test('long names fit a narrow phone, and a wide window drags with a mouse', asyn
   expect(await stored(deal)).toMatchObject({ stageId: stage.Negotiation });
 });
 
-test('an admin adds, reorders and removes stages, and lists lost reasons', async ({ firm, phoneOf }) => {
+test('an admin adds, renames, reorders and removes stages, and lists lost reasons', async ({ firm, phoneOf }) => {
   const { addDeal } = await pipelineOf(firm);
   await addDeal('Line upgrade', 'Prospect', { amount: '1000' });
   const app = await phoneOf(firm.admin);
@@ -238,6 +255,9 @@ test('an admin adds, reorders and removes stages, and lists lost reasons', async
   await app.fill({ Name: 'Site survey' });
   await app.tap('Save');
   await app.tap('Move Site survey up');
+  await app.tap(/^Qualified/);
+  await app.fill({ Name: 'Discovery' });
+  await app.tap('Save');
   await app.tap(/^Prospect/);
   await app.tap('Remove stage');
   await app.sees(/^It holds 1 deal\./);
@@ -253,7 +273,7 @@ test('an admin adds, reorders and removes stages, and lists lost reasons', async
   await app.tab('Pipeline');
   await app.sees('Weighted $450');
   await expect(app.page.getByRole('group').getByRole('heading')).toHaveText([
-    /^Qualified/,
+    'Discovery · 30%',
     /^Proposal/,
     'Site survey · 45%',
     /^Negotiation/,

@@ -149,6 +149,47 @@ test('a lead joins a suggested customer, with no signal', async ({ firm: { rep }
   expect(await rep.all('contacts')).toMatchObject([{ name: 'Ann Lee', title: 'Buyer' }]);
 });
 
+test('two leads merge with no signal, and their custom values carry over on conversion', async ({ firm, phoneOf }) => {
+  const { rep, admin } = firm;
+  for (const tableName of ['leads', 'accounts', 'deals'])
+    await admin.save('customFields', { tableName, label: 'Region', type: 'text' });
+  const region = (await rep.all('customFields')).find(({ tableName }) => tableName === 'leads');
+  const kept = await rep.save('leads', { company: 'Acme Tools', source: 'web', custom: { [region.id]: 'South' } });
+  const twin = await rep.save('leads', { company: 'ACME tools', status: 'qualified', phone: '0113 496 0100' });
+  await rep.save('leads', { custom: { [region.id]: 'North' } }, twin.id);
+  await rep.save('activities', { type: 'note', title: 'Met at the fair', relatedType: 'lead', relatedId: twin.id });
+  const app = await phoneOf(rep);
+  await app.open(`leads/${kept.id}`);
+  await app.tap('More actions');
+  await app.goOffline();
+  await app.tap('Merge with a duplicate');
+  await app.tap(/^ACME tools.*Looks like a duplicate/);
+  for (const name of ['Status: Qualified', 'Region: North']) await app.page.getByRole('radio', { name }).click();
+  await app.shot('lead-merge');
+  await app.tap('Merge');
+  await app.sees('Merge ACME tools into Acme Tools?');
+  await app.tap('Merge');
+  await app.sees('0113 496 0100', 'North', 'Met at the fair');
+  await expect(app.button('Qualified')).toHaveAttribute('aria-pressed', 'true');
+  await app.tap('More actions');
+  await app.tap('Field history');
+  await app.sees('(empty) → North', /On a merged duplicate$/);
+  await app.shot('lead-merged-history');
+  await app.tap('Back');
+
+  await app.tap('Convert to customer');
+  await app.field('Create a deal').click();
+  await app.tap('Convert');
+  await app.tap(/^Open the customer/);
+  await app.tab('Info');
+  await app.sees('Region', 'North');
+  await app.shot('lead-converted-custom');
+  await app.goOnline();
+  const valuesOn = async (table) => (await rep.all(table)).map(({ custom }) => Object.values(custom));
+  await expect.poll(() => valuesOn('deals')).toEqual([['North']]);
+  expect(await valuesOn('accounts')).toEqual([['North']]);
+});
+
 test('a manager filters, disqualifies, reassigns and deletes several leads', async ({ firm, phoneOf }) => {
   const { rep, colleague, manager } = firm;
   const longName = 'Internationale Maschinenbau- und Anlagentechnik Süd GmbH & Co';
