@@ -1,11 +1,21 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { t } from '../i18n/i18n';
 import { permissionFrom, type Alert, type AlertTapHandler, type TimedAlert } from './alertTypes';
 import { createTurns } from './inTurn';
 
 const channelId = 'alerts';
 const inTurn = createTurns();
+
+/** iOS rounds a time down to the second and throws if that has passed. */
+const LEAST_NOTICE_MS = 2000;
+
+/**
+ * The alerts scheduled since the app last came to the front. Android goes on listing an alert whose alarm a force stop
+ * has removed, and makes an alarm exact only if it is set after the user has allowed that, so each is set again.
+ */
+const armed = new Set<string>();
+AppState.addEventListener('change', (state) => state === 'active' && armed.clear());
 
 // Android shows no banner for a silent notification.
 Notifications.setNotificationHandler({
@@ -54,7 +64,8 @@ export const scheduleAlerts = (alerts: TimedAlert[]) =>
       if (!alerts.some((alert) => alert.id === id)) await Notifications.cancelScheduledNotificationAsync(id);
     }
     for (const alert of alerts) {
-      if (held.includes(alert.id) || alert.fireAt <= Date.now()) continue;
+      if ((held.includes(alert.id) && armed.has(alert.id)) || alert.fireAt < Date.now() + LEAST_NOTICE_MS) continue;
+      armed.add(alert.id);
       await submit(alert, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: alert.fireAt, channelId });
     }
   });

@@ -1,10 +1,11 @@
 import { PERMISSIONS, system, tapNotification, tapOn } from './support/phoneSystem';
 import { useNavigation } from '@react-navigation/native';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { Alerts } from '../components/notifications/Alerts';
 import { TaskFormScreen } from '../components/tasks/TaskFormScreen';
 import { TodayScreen } from '../components/today/TodayScreen';
+import { scheduleAlerts } from '../device/alerts';
 import { newId, save, saveAll } from '../store/edits';
 import { sessionSlice, syncSlice } from '../store/slices';
 import { reduxStore } from '../store/store';
@@ -107,6 +108,28 @@ test('reminders outlive closing the app, but not signing out', async () => {
   setStatus('starting');
   reopened.unmount();
   await waitFor(() => expect(fireTimes()).toEqual([]));
+});
+
+const alertAt = (id, fireAt) => ({ id, title: 'Send pricing', body: '', data: {}, fireAt });
+const appStateListeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
+
+test('a reminder whose alarm Android removed, and still lists, is set again on return to the app', async () => {
+  const alerts = [alertAt('later', Date.now() + MINUTE)];
+  await scheduleAlerts(alerts);
+  system.scheduled.get('later').hasAlarm = false;
+  await scheduleAlerts(alerts);
+  expect(system.scheduled.get('later').hasAlarm).toBe(false);
+  for (const listener of appStateListeners) listener('active');
+  await scheduleAlerts(alerts);
+  expect(system.scheduled.get('later').hasAlarm).toBe(true);
+});
+
+test('a reminder due within this second does not hold up the later ones', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2030-01-01T09:00:00.100Z'));
+  await scheduleAlerts([alertAt('now', Date.now() + 500), alertAt('later', Date.now() + MINUTE)]).finally(() =>
+    clock.mockRestore(),
+  );
+  expect([...system.scheduled.keys()]).toEqual(['later']);
 });
 
 test('before permission is given Today asks, and then schedules', async () => {

@@ -65,9 +65,11 @@ jest.mock('expo-notifications/build/NotificationScheduler', () =>
     async scheduleNotificationAsync(identifier, content, trigger) {
       if (!mockIsAndroid && !mockSystem.notifications.granted) throw new Error('Notifications are not allowed');
       if (mockIsAndroid && !mockSystem.channels.has(trigger?.channelId)) throw new Error('No such channel');
+      if (!mockIsAndroid && trigger?.type === 'date' && Math.floor(trigger.timestamp / 1000) * 1000 <= Date.now())
+        throw new Error('Time interval must be greater than 0');
       if (trigger?.type !== 'date') mockSystem.shown.push({ identifier, content });
       else if (mockIsAndroid || mockSystem.scheduled.size < 64)
-        mockSystem.scheduled.set(identifier, { identifier, content, trigger });
+        mockSystem.scheduled.set(identifier, { identifier, content, trigger, hasAlarm: true });
       return identifier;
     },
     getAllScheduledNotificationsAsync: async () => [...mockSystem.scheduled.values()],
