@@ -15,6 +15,8 @@ const ESM_PACKAGES = [
   'standard-navigation',
 ];
 
+const plugins = [require.resolve('./tests/support/importAsRequire')];
+
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
@@ -22,7 +24,7 @@ module.exports = {
     displayName: platform,
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
-    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform }, plugins }] },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   })),
 };

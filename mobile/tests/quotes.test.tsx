@@ -57,7 +57,9 @@ test('a quote sent with no signal is shared as a draft on the firm’s paper', a
   await waitFor(() => expect(screen.getByTestId('quote')).toHaveProp('pointerEvents', 'auto'), patiently);
   fireEvent.press(screen.getByRole('button', { name: 'PDF' }));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), patiently);
-  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 612, height: 792 }));
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 612, height: 792, textZoom: 100 }),
+  );
   const [uri] = jest.mocked(shareAsync).mock.lastCall;
   expect(decodeURI(uri)).toMatch(/\/Quotation DRAFT\.pdf$/);
   expect(await new File(uri).text()).toContain('$214.00');

@@ -13,16 +13,6 @@ import { reduxStore } from '../store/store';
 import { currentWorkspace } from '../store/workspace';
 import { openWorkspace, renderScreen } from './support/workspace';
 
-jest.mock('expo-secure-store', () => {
-  const entries = new Map();
-  return {
-    ...jest.requireActual('expo-secure-store'),
-    getItemAsync: async (key) => entries.get(key) ?? null,
-    setItemAsync: async (key, value) => void entries.set(key, value),
-    deleteItemAsync: async (key) => void entries.delete(key),
-  };
-});
-
 const ADDRESS = 'https://crm.firm.example';
 const user = { id: randomUUID(), orgId: randomUUID() };
 

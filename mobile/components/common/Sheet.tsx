@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePresenting } from '../../device/presenting';
 import { t } from '../../i18n/i18n';
 import { IconButton } from './Button';
 import { Icon, IconDisc, type IconName } from './Icon';
@@ -18,10 +19,20 @@ interface SheetProps {
 
 /** Rises from the bottom for as long as it is rendered. */
 export function Sheet({ title, footer, scrolls = true, onClose, children }: SheetProps) {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { attempt, onShow } = usePresenting();
+  if (attempt === 0) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end' }}>
+    <Modal
+      key={attempt}
+      onShow={onShow}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top }}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-ink/40" />
         <View
           className={`w-full max-w-column self-center rounded-t-3xl bg-white ${scrolls ? 'max-h-[90%]' : 'h-[90%]'}`}

@@ -9,6 +9,16 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./Modal'));
+jest.mock('expo-secure-store', () => {
+  const entries = new Map();
+  return {
+    ...jest.requireActual('expo-secure-store'),
+    getItemAsync: async (key) => entries.get(key) ?? null,
+    setItemAsync: async (key, value) => void entries.set(key, value),
+    deleteItemAsync: async (key) => void entries.delete(key),
+  };
+});
 jest.mock('expo-crypto', () => {
   const { randomUUID, randomFillSync } = require('node:crypto');
   return { randomUUID, getRandomValues: randomFillSync };
