@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { CaseFormScreen } from '../components/cases/CaseFormScreen';
 import { CaseListScreen } from '../components/cases/CaseListScreen';
 import { CaseScreen } from '../components/cases/CaseScreen';
+import { adminOnly } from '../components/common/adminOnly';
 import { TemplateFormScreen } from '../components/contact/TemplateFormScreen';
 import { TemplatesScreen } from '../components/contact/TemplatesScreen';
 import { CustomFieldsScreen } from '../components/customFields/CustomFieldsScreen';
@@ -73,8 +74,8 @@ export const screens: Screens = {
   ConvertLead: ConvertLeadScreen,
   PhoneContacts: PhoneContactsScreen,
   Search: SearchScreen,
-  Templates: TemplatesScreen,
-  TemplateForm: TemplateFormScreen,
+  Templates: adminOnly(TemplatesScreen),
+  TemplateForm: adminOnly(TemplateFormScreen),
 
   // Customers
   Customer: CustomerScreen,
@@ -84,21 +85,21 @@ export const screens: Screens = {
   LogActivity: LogActivityScreen,
   FieldHistory: FieldHistoryScreen,
   Merge: MergeScreen,
-  CustomFields: CustomFieldsScreen,
+  CustomFields: adminOnly(CustomFieldsScreen),
   RecentlyDeleted: RecentlyDeletedScreen,
 
   // Deals
   Deal: DealScreen,
   DealForm: DealFormScreen,
-  Stages: StagesScreen,
+  Stages: adminOnly(StagesScreen),
 
   // Quotes and products
   Quote: QuoteScreen,
   NewQuote: NewQuoteScreen,
   QuoteDetails: QuoteDetailsScreen,
-  Products: ProductListScreen,
-  ProductForm: ProductFormScreen,
-  CompanyProfile: CompanyProfileScreen,
+  Products: adminOnly(ProductListScreen),
+  ProductForm: adminOnly(ProductFormScreen),
+  CompanyProfile: adminOnly(CompanyProfileScreen),
 
   // Oversight
   Rep: RepScreen,
@@ -126,7 +127,7 @@ export const screens: Screens = {
   Settings: SettingsScreen,
   Profile: OwnDetailsScreen,
   Password: PasswordScreen,
-  Organisation: OrganisationScreen,
+  Organisation: adminOnly(OrganisationScreen),
   Team: TeamScreen,
   Member: MemberScreen,
   Sync: SyncScreen,

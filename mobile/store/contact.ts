@@ -2,21 +2,19 @@ import { outcomeEdits, type Attempt } from '@sales-crm/core/contact/outcome';
 import { findReach, type ContactSubject } from '@sales-crm/core/contact/reach';
 import { listTemplates } from '@sales-crm/core/contact/templates';
 import { readNote, writeNote } from '../data/notes';
-import { trackedRead } from '../data/trackedRead';
 import { saveAll } from './edits';
+import { readOnce } from './readOnce';
 import { currentWorkspace } from './workspace';
 
 const ATTEMPT = 'contactAttempt';
 
 /** Read at the moment of the tap, so that a flag set a second ago is respected. */
-export async function readReach(subject: ContactSubject) {
-  const { result } = await trackedRead(currentWorkspace().store, async (reading) => ({
+export const readReach = (subject: ContactSubject) =>
+  readOnce(async (reading) => ({
     viewer: { user: reading.user, org: reading.org },
     reach: await findReach(reading, subject),
     templates: await listTemplates(reading),
   }));
-  return result;
-}
 
 /** Kept in the database, since the phone may close the app during a call. */
 export const keepAttempt = (attempt: Attempt | null) => writeNote(currentWorkspace().store.db, ATTEMPT, attempt);

@@ -1,15 +1,12 @@
-import { findRecord, type Reading } from '@sales-crm/core/database/reading';
+import { findRecord } from '@sales-crm/core/database/reading';
 import type { Row } from '@sales-crm/core/database/tables';
 import { documentOf } from '@sales-crm/core/quotes/document';
 import { requestFor, type Step } from '@sales-crm/core/quotes/lifeCycle';
 import { dateIn } from '@sales-crm/core/time/calendar';
-import { trackedRead } from '../data/trackedRead';
 import { t } from '../i18n/i18n';
 import { save } from './edits';
+import { readOnce } from './readOnce';
 import { currentWorkspace } from './workspace';
-
-const readOnce = async <Result>(query: (reading: Reading) => Promise<Result>) =>
-  (await trackedRead(currentWorkspace().store, query)).result;
 
 /** The organisation's date, by which quotations expire. */
 export const quoteDate = ({ timeZone }: Row<'organisations'>) => dateIn(currentWorkspace().store.now(), timeZone);

@@ -1,24 +1,27 @@
 import { listCases, type CaseFilter } from '@sales-crm/core/cases/queries';
 import { casePriorities, caseStatuses } from '@sales-crm/core/cases/schema';
-import { activeTeam } from '@sales-crm/core/team/directory';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { t } from '../../i18n/i18n';
-import { useFilters } from '../../store/filters';
-import { usePagedQuery, useViewer } from '../../store/hooks';
+import { usePagedQuery } from '../../store/hooks';
 import { AddButton, Button } from '../common/Button';
 import { ChipRow, MenuChip } from '../common/Chips';
 import { EmptyState, NoMatches } from '../common/EmptyState';
+import { all } from '../common/options';
+import { OwnerChip, useOwnedFilters } from '../common/OwnerChip';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { SyncBadge } from '../common/SyncMarks';
 import { CaseRow } from './CaseRow';
 
-const DEFAULTS: Pick<CaseFilter, 'status' | 'priority' | 'ownerId'> = { status: null, priority: null, ownerId: null };
+const DEFAULTS: Required<Pick<CaseFilter, 'status' | 'priority' | 'ownerId'>> = {
+  status: null,
+  priority: null,
+  ownerId: null,
+};
 
-const all = { value: null, label: t('common.all') };
 const statusOptions = [
   all,
   { value: 'unresolved', label: t('cases.unresolved') } as const,
@@ -28,10 +31,8 @@ const priorityOptions = [all, ...casePriorities.map((value) => ({ value, label: 
 
 export function CaseListScreen({ navigation }: ScreenProps<'Cases'>) {
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useFilters('cases', DEFAULTS);
-  const owners = activeTeam(useViewer()).map(({ id, name }) => ({ value: id, label: name }));
-  const ownerId = owners.find(({ value }) => value === filters.ownerId)?.value ?? null;
-  const list = usePagedQuery(listCases, { ...filters, ownerId, search });
+  const [filters, setFilters] = useOwnedFilters('cases', DEFAULTS);
+  const list = usePagedQuery(listCases, { ...filters, search });
   const add = () => navigation.navigate('CaseForm');
   return (
     <Page title={t('cases.title')} actions={<SyncBadge />} scrolls={false}>
@@ -51,19 +52,12 @@ export function CaseListScreen({ navigation }: ScreenProps<'Cases'>) {
           value={filters.priority}
           onChange={(priority) => setFilters({ priority })}
         />
-        {owners.length > 1 && (
-          <MenuChip
-            label={t('common.owner')}
-            options={[all, ...owners]}
-            value={ownerId}
-            onChange={(chosen) => setFilters({ ownerId: chosen })}
-          />
-        )}
+        <OwnerChip value={filters.ownerId} onChange={setFilters} />
       </ChipRow>
       <PagedList
         list={list}
         empty={
-          search || filters.status || filters.priority || ownerId ? (
+          search || Object.values(filters).some(Boolean) ? (
             <NoMatches />
           ) : (
             <EmptyState icon="life-buoy" title={t('cases.empty')} hint={t('cases.emptyHint')}>

@@ -2,24 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { listComments } from '@sales-crm/core/cases/queries';
 import { isOpenCase } from '@sales-crm/core/cases/schema';
 import type { Row } from '@sales-crm/core/database/tables';
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo, restore } from '../../store/edits';
+import { restore } from '../../store/edits';
 import { usePagedQuery, useRecord, useViewer } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { Card, Detail, MenuRow } from '../common/Card';
-import { Page, useGoBack } from '../common/Page';
+import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { Pill } from '../common/Pill';
 import { MoreButton } from '../common/Sheet';
 import { SyncMark } from '../common/SyncMarks';
 import { Heading, Text } from '../common/Text';
 import { TimelineEntry } from '../common/TimelineEntry';
+import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
-import { ReassignSheet } from '../oversight/ReassignSheet';
+import { useReassign } from '../oversight/useReassign';
 import { NextStep } from '../tasks/NextStep';
 import { CaseMoves } from './CaseMoves';
 import { CaseStatusPill } from './CaseRow';
@@ -62,27 +62,32 @@ function Summary({ record, mayChange }: { record: Case; mayChange: boolean }) {
 
 function CasePage({ record }: { record: Case }) {
   const navigation = useNavigation();
-  const goBack = useGoBack();
-  const { user, users, team } = useViewer();
-  const [isReassigning, setReassigning] = useState(false);
+  const { users, team } = useViewer();
+  const reassign = useReassign('cases', record.id);
   const { id, subject, status, ownerId, deletedAt } = record;
   const comments = usePagedQuery(listComments, { caseId: id });
   const mayChange = team.has(ownerId) && !deletedAt;
-  async function remove() {
-    await removeWithUndo('cases', [id], t('cases.deleted'));
-    goBack();
-  }
-  const actions = [
-    status !== 'closed' && { label: t('common.edit'), onPress: () => navigation.navigate('CaseForm', { id }) },
-    user.role !== 'rep' && { label: t('cases.reassign'), onPress: () => setReassigning(true) },
-    { label: t('common.delete'), destructive: true, onPress: remove },
-  ];
+  const remove = useRemove('cases', id, t('cases.deleted'));
+  const menu = (
+    <MoreButton
+      title={subject}
+      actions={[
+        status !== 'closed' && {
+          label: t('common.edit'),
+          icon: 'edit-2',
+          onPress: () => navigation.navigate('CaseForm', { id }),
+        },
+        reassign.action,
+        { label: t('common.delete'), icon: 'trash-2', destructive: true, onPress: remove },
+      ]}
+    />
+  );
   return (
     <Page
       title={subject}
       recordId={id}
       scrolls={false}
-      actions={mayChange && <MoreButton title={subject} actions={actions} />}
+      actions={mayChange && menu}
       footer={
         mayChange
           ? status !== 'closed' && <CaseMoves record={record} />
@@ -109,7 +114,7 @@ function CasePage({ record }: { record: Case }) {
           />
         )}
       />
-      {isReassigning && <ReassignSheet table="cases" ids={[id]} onClose={() => setReassigning(false)} />}
+      {reassign.sheet}
     </Page>
   );
 }

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { syncNow } from '../../store/edits';
-import type { Paged } from '../../store/hooks';
 import { ListSkeleton } from '../skeletons/ListSkeleton';
 
 interface Props<Item> {
-  list: Pick<Paged<Item>, 'rows' | 'loadMore'>;
+  /** From `usePagedQuery`, or just the rows of a list that is held whole. */
+  list: { rows: Item[] | undefined; loadMore?(): void };
   /** Rows are recycled, so a row must keep no state of its own. */
   renderRow(item: Item, index: number): ReactElement;
   empty: ReactElement;

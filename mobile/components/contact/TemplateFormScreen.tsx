@@ -4,7 +4,6 @@ import type { Row } from '@sales-crm/core/database/tables';
 import { useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo } from '../../store/edits';
 import { useViewer } from '../../store/hooks';
 import { IconButton } from '../common/Button';
 import { Card, Detail } from '../common/Card';
@@ -15,6 +14,7 @@ import { TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
 import { useGoBack } from '../common/Page';
 import { useRecordForm } from '../common/useForm';
+import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
 
 const channelOptions = templateChannels.map((value) => ({ value, label: t(`contact.actions.${value}`) }));
@@ -25,10 +25,7 @@ function TemplateForm({ template }: { template?: Row<'templates'> }) {
   const goBack = useGoBack();
   const { form, id, saveThen } = useRecordForm('templates', templateInput, template, { channel: 'email', body: '' });
   const [channel, body] = useWatch({ control: form.control, name: ['channel', 'body'] }) as [string, string];
-  async function remove() {
-    await removeWithUndo('templates', [id], t('contact.templates.deleted'));
-    goBack();
-  }
+  const remove = useRemove('templates', id, t('contact.templates.deleted'));
   return (
     <FormPage
       title={t(template ? 'contact.templates.editTitle' : 'contact.templates.newTitle')}

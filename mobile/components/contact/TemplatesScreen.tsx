@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listTemplates } from '@sales-crm/core/contact/templates';
 import { t } from '../../i18n/i18n';
-import { useQuery, useViewer } from '../../store/hooks';
+import { useQuery } from '../../store/hooks';
 import { AddButton, Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -10,20 +10,15 @@ import { PagedList } from '../common/PagedList';
 
 export function TemplatesScreen() {
   const navigation = useNavigation();
-  const isAdmin = useViewer().user.role === 'admin';
   const rows = useQuery(listTemplates, {});
   const add = () => navigation.navigate('TemplateForm');
   return (
-    <Page
-      title={t('contact.templates.title')}
-      subtitle={isAdmin ? undefined : t('contact.templates.adminOnly')}
-      scrolls={false}
-    >
+    <Page title={t('contact.templates.title')} scrolls={false}>
       <PagedList
-        list={{ rows, loadMore() {} }}
+        list={{ rows }}
         empty={
           <EmptyState icon="file-text" title={t('contact.templates.empty')} hint={t('contact.templates.emptyHint')}>
-            {isAdmin && <Button label={t('contact.templates.add')} onPress={add} />}
+            <Button label={t('contact.templates.add')} onPress={add} />
           </EmptyState>
         }
         renderRow={({ id, channel, name, subject, body }) => (
@@ -32,11 +27,11 @@ export function TemplatesScreen() {
             subtitle={channel === 'email' ? (subject ?? body) : body}
             icon={channel === 'email' ? 'mail' : 'message-square'}
             recordId={id}
-            onPress={() => isAdmin && navigation.navigate('TemplateForm', { id })}
+            onPress={() => navigation.navigate('TemplateForm', { id })}
           />
         )}
       />
-      {isAdmin && <AddButton label={t('contact.templates.newTitle')} onPress={add} />}
+      <AddButton label={t('contact.templates.newTitle')} onPress={add} />
     </Page>
   );
 }

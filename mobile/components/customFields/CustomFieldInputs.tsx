@@ -7,8 +7,8 @@ import { useQuery } from '../../store/hooks';
 import { ChipsField, PickerField } from '../common/fields/ChoiceFields';
 import { DateField } from '../common/fields/DateField';
 import { DecimalField, TextField } from '../common/fields/TextField';
+import { none } from '../common/options';
 
-const none = { value: null, label: t('common.none') };
 const yesOrNo = [{ value: true, label: t('common.yes') }, { value: false, label: t('common.no') }, none];
 
 function ChoiceInput({ name, label, choices }: { name: string; label: string; choices: string[] }) {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { saveAll } from '../../store/edits';
-import { useQuery, useViewer } from '../../store/hooks';
+import { useQuery } from '../../store/hooks';
 import { Button, IconButton } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { Segments } from '../common/Chips';
@@ -30,17 +30,9 @@ function moveUp(fields: Field[], index: number) {
 }
 
 export function CustomFieldsScreen() {
-  const { user } = useViewer();
   const [table, setTable] = useState<CustomisableTable>('leads');
   const [editing, setEditing] = useState<{ field?: Field } | null>(null);
   const fields = useQuery(listCustomFields, { table });
-  if (user.role !== 'admin') {
-    return (
-      <Page title={t('customFields.title')}>
-        <EmptyState icon="lock" title={t('customFields.adminOnly')} />
-      </Page>
-    );
-  }
   return (
     <Page
       title={t('customFields.title')}

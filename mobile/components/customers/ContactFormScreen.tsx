@@ -8,14 +8,12 @@ import { CheckField, ChipsField } from '../common/fields/ChoiceFields';
 import { RecordField } from '../common/fields/RecordField';
 import { TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
+import { none } from '../common/options';
 import { useGoBack } from '../common/Page';
 import { useRecordForm } from '../common/useForm';
 import { WithRecord } from '../common/WithRecord';
 
-const roleOptions = [
-  ...buyingRoles.map((value) => ({ value, label: t(`customers.contacts.roles.${value}`) })),
-  { value: null, label: t('common.none') },
-];
+const roleOptions = [...buyingRoles.map((value) => ({ value, label: t(`customers.contacts.roles.${value}`) })), none];
 
 function ContactForm({ contact, ...defaults }: { contact?: Row<'contacts'>; accountId?: string; isPrimary: boolean }) {
   const { form, saveThen } = useRecordForm('contacts', contactInput, contact, { ...defaults, buyingRole: null });

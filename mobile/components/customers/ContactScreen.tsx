@@ -4,30 +4,27 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo, save } from '../../store/edits';
+import { save } from '../../store/edits';
 import { useRecord, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
 import { ActionTray } from '../common/ActionTray';
 import { Card, Detail, RowCard } from '../common/Card';
 import { RecordPicker } from '../common/fields/RecordField';
-import { Page, useGoBack } from '../common/Page';
+import { Page } from '../common/Page';
 import { MoreButton } from '../common/Sheet';
+import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
 import { useContactActions } from '../contact/useContactActions';
 import { DeletedPage } from '../history/DeletedPage';
 
 function ContactMenu({ contact: { id, name, isPrimary } }: { contact: Row<'contacts'> }) {
   const { navigate } = useNavigation();
-  const goBack = useGoBack();
   const [isMoving, setMoving] = useState(false);
   async function move(accountId: string) {
     await save('contacts', { accountId }, id);
     showDone(t('customers.contacts.moved'));
   }
-  async function remove() {
-    await removeWithUndo('contacts', [id], t('customers.contacts.deleted'));
-    goBack();
-  }
+  const remove = useRemove('contacts', id, t('customers.contacts.deleted'));
   return (
     <>
       <MoreButton

@@ -2,8 +2,10 @@ import { customerFacets, customerSorts, quietPeriods } from '@sales-crm/core/acc
 import type { Point } from '@sales-crm/core/location/schema';
 import { currentPosition } from '../../device/position';
 import { t } from '../../i18n/i18n';
-import { useQuery, useViewer } from '../../store/hooks';
+import { useQuery } from '../../store/hooks';
 import { ChipRow, MenuChip } from '../common/Chips';
+import { all } from '../common/options';
+import { OwnerChip } from '../common/OwnerChip';
 
 export const defaultCustomerView = {
   sort: 'name' as (typeof customerSorts)[number],
@@ -33,7 +35,7 @@ interface FacetProps {
 function FacetChip({ inUse = [], ...chip }: FacetProps) {
   // A remembered choice stays on offer after its last use has gone, or it could not be cleared.
   const values = [...new Set([...inUse, ...(chip.value ? [chip.value] : [])])];
-  const options = [{ value: null, label: t('common.all') }, ...values.map((value) => ({ value, label: value }))];
+  const options = [all, ...values.map((value) => ({ value, label: value }))];
   return values.length > 0 && <MenuChip {...chip} options={options} />;
 }
 
@@ -45,9 +47,7 @@ interface Props {
 }
 
 export function CustomerChips({ view, isListShown, onChange }: Props) {
-  const viewer = useViewer();
   const facets = useQuery(customerFacets, isListShown ? {} : null);
-  const owners = [...viewer.users.values()].filter(({ id }) => viewer.team.has(id) || id === view.ownerId);
   async function sortBy(sort: CustomerView['sort']) {
     const here = sort === 'distance' ? await currentPosition() : null;
     onChange({ sort, origin: here && { lat: here.lat, lng: here.lng } });
@@ -55,17 +55,7 @@ export function CustomerChips({ view, isListShown, onChange }: Props) {
   return (
     <ChipRow>
       <MenuChip label={t('customers.sort')} options={sortOptions} value={view.sort} onChange={sortBy} />
-      {owners.length > 1 && (
-        <MenuChip
-          label={t('common.owner')}
-          options={[
-            { value: null, label: t('customers.anyOwner') },
-            ...owners.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={view.ownerId}
-          onChange={(ownerId) => onChange({ ownerId })}
-        />
-      )}
+      <OwnerChip value={view.ownerId} onChange={onChange} />
       <MenuChip
         label={t('customers.quiet')}
         options={quietOptions}

@@ -3,10 +3,10 @@ import { countCustomers, listCustomers } from '@sales-crm/core/accounts/queries'
 import { useState } from 'react';
 import { dotted, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { useFilters } from '../../store/filters';
 import { usePagedQuery, useQuery } from '../../store/hooks';
 import { AddButton, Button } from '../common/Button';
 import { EmptyState, NoMatches } from '../common/EmptyState';
+import { useOwnedFilters } from '../common/OwnerChip';
 import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
@@ -16,7 +16,7 @@ import { CustomerRow } from './CustomerRow';
 export function CustomerListScreen() {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
-  const [view, setView] = useFilters('customers', defaultCustomerView);
+  const [view, setView] = useOwnedFilters('customers', defaultCustomerView);
   const { sort, origin, ...chosen } = view;
   const filter = { ...chosen, search };
   const list = usePagedQuery(listCustomers, { ...filter, sort, origin });

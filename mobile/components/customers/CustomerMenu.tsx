@@ -1,22 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Row } from '@sales-crm/core/database/tables';
-import { useState } from 'react';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo } from '../../store/edits';
-import { useViewer } from '../../store/hooks';
-import { useGoBack } from '../common/Page';
 import { MoreButton } from '../common/Sheet';
-import { ReassignSheet } from '../oversight/ReassignSheet';
+import { useRemove } from '../common/useRemove';
+import { useReassign } from '../oversight/useReassign';
 
 export function CustomerMenu({ account: { id, name } }: { account: Row<'accounts'> }) {
   const { navigate } = useNavigation();
-  const goBack = useGoBack();
-  const { user } = useViewer();
-  const [isReassigning, setReassigning] = useState(false);
-  async function remove() {
-    await removeWithUndo('accounts', [id], t('customers.deleted'));
-    goBack();
-  }
+  const reassign = useReassign('accounts', id);
+  const remove = useRemove('accounts', id, t('customers.deleted'));
   return (
     <>
       <MoreButton
@@ -28,11 +20,7 @@ export function CustomerMenu({ account: { id, name } }: { account: Row<'accounts
             label: t('timeline.history.title'),
             onPress: () => navigate('FieldHistory', { table: 'accounts', id }),
           },
-          user.role !== 'rep' && {
-            icon: 'repeat',
-            label: t('customers.reassign'),
-            onPress: () => setReassigning(true),
-          },
+          reassign.action,
           {
             icon: 'git-merge',
             label: t('customers.mergeAction'),
@@ -41,7 +29,7 @@ export function CustomerMenu({ account: { id, name } }: { account: Row<'accounts
           { icon: 'trash-2', label: t('customers.deleteAction'), destructive: true, onPress: remove },
         ]}
       />
-      {isReassigning && <ReassignSheet table="accounts" ids={[id]} onClose={() => setReassigning(false)} />}
+      {reassign.sheet}
     </>
   );
 }

@@ -9,7 +9,8 @@ import { useViewer } from '../../store/hooks';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 import { CallButton } from '../contact/CallButton';
-import { formatLastContact, pointOf } from './customerText';
+import { pointOf } from '../location/coordinates';
+import { formatLastContact } from './customerText';
 
 function distanceTo(origin: Point | null, place: Point | null) {
   if (!origin || !place) return null;

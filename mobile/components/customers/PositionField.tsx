@@ -9,7 +9,7 @@ import { reasonOf } from '../../store/toasts';
 import { Button, IconButton } from '../common/Button';
 import { FieldFrame, pillClass } from '../common/fields/FieldFrame';
 import { Text } from '../common/Text';
-import { formatPoint, pointOf } from './customerText';
+import { formatCoordinates, pointOf } from '../location/coordinates';
 
 /** Holds a form's `lat` and `lng`. */
 export function PositionField() {
@@ -17,7 +17,7 @@ export function PositionField() {
   const { field: lng } = useController({ name: 'lng' });
   const [note, setNote] = useState<{ hint?: string; error?: string }>({});
   const label = t('customers.fields.position');
-  const shown = formatPoint(pointOf({ lat: lat.value as number | null, lng: lng.value as number | null }));
+  const shown = formatCoordinates(pointOf({ lat: lat.value as number | null, lng: lng.value as number | null }));
   function set(point: Point | null, hint?: string) {
     lat.onChange(point?.lat ?? null);
     lng.onChange(point?.lng ?? null);

@@ -15,14 +15,13 @@ import { DateField } from '../common/fields/DateField';
 import { RecordField } from '../common/fields/RecordField';
 import { DecimalField, TagsField, TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
+import { none, named } from '../common/options';
 import { useGoBack } from '../common/Page';
 import { useRecordForm } from '../common/useForm';
 import { WithRecord } from '../common/WithRecord';
 import { CustomFieldInputs } from '../customFields/CustomFieldInputs';
 
 const dealForm = dealInput.extend({ ownerId: inputs.id('Owner') });
-
-const named = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 function ContactField() {
   const { setValue, subscribe } = useFormContext();
@@ -39,7 +38,7 @@ function ContactField() {
     [subscribe, setValue],
   );
   if (!contacts?.length) return null;
-  const options = [{ value: null, label: t('common.none') }, ...contacts.map(named)];
+  const options = [none, ...contacts.map(named)];
   return <PickerField name="contactId" label={t('deals.contact')} options={options} />;
 }
 

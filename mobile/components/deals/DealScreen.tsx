@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Row } from '@sales-crm/core/database/tables';
 import { firstStage, resolveStage, type Stage } from '@sales-crm/core/deals/stageMoves';
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { dotted, formatDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo, restore } from '../../store/edits';
+import { restore } from '../../store/edits';
 import { useRecord, useViewer } from '../../store/hooks';
 import { Button } from '../common/Button';
-import { Page, useGoBack } from '../common/Page';
+import { Page } from '../common/Page';
 import { MoreButton } from '../common/Sheet';
+import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
-import { ReassignSheet } from '../oversight/ReassignSheet';
+import { useReassign } from '../oversight/useReassign';
 import { RecordTimeline } from '../timeline/RecordTimeline';
 import { useRecordAhead } from '../timeline/useRecordAhead';
 import { DealOverview } from './record/DealOverview';
@@ -44,12 +44,12 @@ function DealButtons({ deal, onMove }: { deal: Row<'deals'>; onMove(stage: Stage
 
 function DealPage({ deal }: { deal: Row<'deals'> }) {
   const navigation = useNavigation();
-  const goBack = useGoBack();
-  const { user, team } = useViewer();
+  const { team } = useViewer();
   const account = useRecord('accounts', deal.accountId);
   const { chooseStage, moveTo, sheet } = useDealMoves();
-  const [isReassigning, setReassigning] = useState(false);
+  const reassign = useReassign('deals', deal.id);
   const { id } = deal;
+  const remove = useRemove('deals', id, t('deals.deleted'));
   const isTeams = team.has(deal.ownerId);
   const mayEdit = isTeams && !deal.deletedAt;
   const onMove = (stage: Stage) => moveTo(deal, stage);
@@ -69,12 +69,7 @@ function DealPage({ deal }: { deal: Row<'deals'> }) {
               onPress: () => navigation.navigate('DealForm', { id }),
             },
             mayEdit && { label: t('deals.moveTo'), icon: 'columns', onPress: () => chooseStage(deal) },
-            mayEdit &&
-              user.role !== 'rep' && {
-                label: t('deals.reassign'),
-                icon: 'user-check',
-                onPress: () => setReassigning(true),
-              },
+            mayEdit && reassign.action,
             {
               label: t('deals.changeHistory'),
               icon: 'clock',
@@ -84,7 +79,7 @@ function DealPage({ deal }: { deal: Row<'deals'> }) {
               label: t('common.delete'),
               icon: 'trash-2',
               destructive: true,
-              onPress: () => removeWithUndo('deals', [id], t('deals.deleted')).then(goBack),
+              onPress: remove,
             },
           ]}
         />
@@ -98,7 +93,7 @@ function DealPage({ deal }: { deal: Row<'deals'> }) {
         header={<DealOverview deal={deal} mayEdit={mayEdit} onMove={onMove} />}
       />
       {sheet}
-      {isReassigning && <ReassignSheet table="deals" ids={[id]} onClose={() => setReassigning(false)} />}
+      {reassign.sheet}
     </Page>
   );
 }

@@ -8,6 +8,7 @@ import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { IconButton } from '../common/Button';
 import { ChipRow, MenuChip } from '../common/Chips';
+import { OwnerChip } from '../common/OwnerChip';
 import { SearchBox } from '../common/SearchBox';
 import type { PipelineFilter } from './usePipelineFilter';
 
@@ -25,16 +26,9 @@ const statusOptions = stageKinds.map((value) => ({ value, label: t(`deals.kinds.
 
 /** Where segments take the search box's place in the band, search opens from this row. */
 export function PipelineFilters({ view, setView, setSearch }: PipelineFilter) {
-  const { user, users, team } = useViewer();
+  const { user } = useViewer();
   const [isSearching, setSearching] = useState(false);
   const leadsTeam = user.role !== 'rep';
-  const ownerOptions = [
-    { value: null, label: t('deals.filters.wholeTeam') },
-    { value: user.id, label: t('deals.filters.mine') },
-    ...[...users.values()]
-      .filter(({ id }) => id !== user.id && team.has(id))
-      .map(({ id, name }) => ({ value: id, label: name })),
-  ];
   return (
     <>
       {isSearching && (
@@ -53,14 +47,7 @@ export function PipelineFilters({ view, setView, setSearch }: PipelineFilter) {
                 onChange={(status) => setView({ status })}
               />
             )}
-            {leadsTeam && (
-              <MenuChip
-                label={t('deals.filters.wholeTeam')}
-                options={ownerOptions}
-                value={view.ownerId}
-                onChange={(ownerId) => setView({ ownerId })}
-              />
-            )}
+            <OwnerChip label={t('team.wholeTeam')} value={view.ownerId} onChange={setView} />
             <MenuChip
               label={t('deals.filters.risk')}
               options={riskOptions}

@@ -15,14 +15,12 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ChipRow, ChoiceChips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
+import { all } from '../common/options';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
 
-const kinds = [
-  { value: null, label: t('common.all') },
-  ...restorableTables.map((value) => ({ value, label: t(`customers.bin.kinds.${value}`) })),
-];
+const kinds = [all, ...restorableTables.map((value) => ({ value, label: t(`customers.bin.kinds.${value}`) }))];
 
 function DeletedRow({ record: { id, table, customer, deletedAt, ...record } }: { record: DeletedRecord }) {
   const kind = t(`customers.bin.kind.${table}`);

@@ -1,6 +1,6 @@
 import type { Row } from '@sales-crm/core/database/tables';
 import { defaultCloseDate } from '@sales-crm/core/deals/dealChanges';
-import { liveStages } from '@sales-crm/core/deals/stageMoves';
+import { stagesOfKind } from '@sales-crm/core/deals/stageMoves';
 import { contactFromLead, conversionForm } from '@sales-crm/core/leads/conversion';
 import { findKnownContact } from '@sales-crm/core/leads/queries';
 import { useState } from 'react';
@@ -14,6 +14,7 @@ import { CheckField, PickerField } from '../common/fields/ChoiceFields';
 import { DateField } from '../common/fields/DateField';
 import { DecimalField, TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
+import { named } from '../common/options';
 import { useGoBack } from '../common/Page';
 import { Heading, Text } from '../common/Text';
 import { useForm } from '../common/useForm';
@@ -23,7 +24,7 @@ import { CustomerChoice } from './CustomerChoice';
 function ConvertLead({ lead }: { lead: Row<'leads'> }) {
   const viewer = useViewer();
   const goBack = useGoBack();
-  const stages = liveStages(viewer).filter(({ kind }) => kind === 'open');
+  const stages = stagesOfKind(viewer, 'open');
   const [ids] = useState(() => ({ accountId: newId(), contactId: newId(), dealId: newId() }));
   const { form, submit } = useForm(conversionForm, {
     joinedId: null,
@@ -74,11 +75,7 @@ function ConvertLead({ lead }: { lead: Row<'leads'> }) {
         <>
           <TextField name="deal.title" label={t('leads.convert.dealTitle')} required />
           <DecimalField name="deal.amount" label={t('leads.convert.amount', { currency: viewer.org.currency })} />
-          <PickerField
-            name="deal.stageId"
-            label={t('leads.convert.stage')}
-            options={stages.map(({ id, name }) => ({ value: id, label: name }))}
-          />
+          <PickerField name="deal.stageId" label={t('leads.convert.stage')} options={stages.map(named)} />
           <DateField name="deal.expectedClose" label={t('leads.convert.expectedClose')} />
         </>
       )}

@@ -1,16 +1,13 @@
 import { leadFlags, leadSorts, type LeadFilter } from '@sales-crm/core/leads/queries';
 import { t } from '../../i18n/i18n';
-import { useViewer } from '../../store/hooks';
 import { Chip, ChipRow, ChoiceChips, MenuChip } from '../common/Chips';
+import { all } from '../common/options';
+import { OwnerChip } from '../common/OwnerChip';
 import { sourceOptions, statusOptions } from './options';
 
 export type Filters = Required<Omit<LeadFilter, 'search'>>;
 
-const statuses = [
-  { value: 'open' as const, label: t('leads.open') },
-  ...statusOptions,
-  { value: null, label: t('common.all') },
-];
+const statuses = [{ value: 'open' as const, label: t('leads.open') }, ...statusOptions, all];
 const sources = [{ value: null, label: t('leads.anySource') }, ...sourceOptions];
 const sorts = leadSorts.map((value) => ({ value, label: t(`leads.sorts.${value}`) }));
 const flags = [
@@ -25,12 +22,6 @@ interface Props {
 }
 
 export function LeadFilters({ filters, onChange, onSelect }: Props) {
-  const { users, team } = useViewer();
-  const people = [...users.values()].filter(({ id }) => team.has(id));
-  const owners = [
-    { value: null, label: t('leads.anyOwner') },
-    ...people.map(({ id, name }) => ({ value: id, label: name })),
-  ];
   return (
     <>
       <ChipRow>
@@ -44,14 +35,7 @@ export function LeadFilters({ filters, onChange, onSelect }: Props) {
           value={filters.sort}
           onChange={(sort) => onChange({ sort })}
         />
-        {people.length > 1 && (
-          <MenuChip
-            label={t('common.owner')}
-            options={owners}
-            value={filters.ownerId}
-            onChange={(ownerId) => onChange({ ownerId })}
-          />
-        )}
+        <OwnerChip value={filters.ownerId} onChange={onChange} />
         <MenuChip
           label={t('leads.source')}
           options={sources}

@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Row } from '@sales-crm/core/database/tables';
 import { isOpenLead } from '@sales-crm/core/leads/schema';
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';
 import { dotted, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo, restore, save } from '../../store/edits';
+import { restore, save } from '../../store/edits';
 import { useViewer } from '../../store/hooks';
 import { ActionTray } from '../common/ActionTray';
 import { Button } from '../common/Button';
 import { Callout, Card, Detail } from '../common/Card';
 import { ChipRow, ChoiceChips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
-import { Page, useGoBack } from '../common/Page';
+import { Page } from '../common/Page';
 import { Pill } from '../common/Pill';
 import { MoreButton } from '../common/Sheet';
+import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
 import { useContactActions } from '../contact/useContactActions';
 import { CustomFieldDetails } from '../customFields/CustomFieldDetails';
-import { ReassignSheet } from '../oversight/ReassignSheet';
+import { useReassign } from '../oversight/useReassign';
 import { NextStep } from '../tasks/NextStep';
 import { RecordTimeline } from '../timeline/RecordTimeline';
 import { useRecordAhead } from '../timeline/useRecordAhead';
@@ -95,19 +95,14 @@ const headingOf = ({ id, company, contactName, jobTitle }: Row<'leads'>) => ({
 
 function LiveLead({ lead }: Props) {
   const navigation = useNavigation();
-  const goBack = useGoBack();
-  const { user } = useViewer();
-  const [isReassigning, setReassigning] = useState(false);
+  const reassign = useReassign('leads', lead.id);
   const { id, doNotContact } = lead;
-  async function remove() {
-    await removeWithUndo('leads', [id], t('leads.deleted', { count: 1 }));
-    goBack();
-  }
+  const remove = useRemove('leads', id, t('leads.deleted', { count: 1 }));
   const actions = (
     <MoreButton
       title={lead.company}
       actions={[
-        user.role !== 'rep' && { label: t('leads.reassign'), icon: 'users', onPress: () => setReassigning(true) },
+        reassign.action,
         {
           label: t(doNotContact ? 'leads.allowContact' : 'contact.doNotContact'),
           icon: doNotContact ? 'phone' : 'slash',
@@ -130,7 +125,7 @@ function LiveLead({ lead }: Props) {
   return (
     <Page {...headingOf(lead)} actions={actions} scrolls={false}>
       <RecordTimeline relatedType="lead" relatedId={id} header={<LeadOverview lead={lead} />} />
-      {isReassigning && <ReassignSheet table="leads" ids={[id]} onClose={() => setReassigning(false)} />}
+      {reassign.sheet}
     </Page>
   );
 }

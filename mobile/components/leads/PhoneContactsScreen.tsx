@@ -67,7 +67,7 @@ function ContactPicker({ contacts, onShareMore }: { contacts: PhoneContact[]; on
         )}
       </View>
       <PagedList
-        list={{ rows, loadMore() {} }}
+        list={{ rows }}
         empty={
           search ? (
             <NoMatches />

@@ -18,7 +18,7 @@ import { Page, useGoBack } from '../common/Page';
 import { Text } from '../common/Text';
 import { SettingsLink } from '../notifications/SettingsLink';
 import { Warning } from '../notifications/Warning';
-import { formatCoordinates } from './coordinates';
+import { formatCoordinates, pointOf } from './coordinates';
 import { usePosition } from './usePosition';
 
 function PositionCard({ position }: { position: Position }) {
@@ -44,8 +44,8 @@ function PositionCard({ position }: { position: Position }) {
 function useVisited(position: Position | undefined, pickedId: string | null) {
   const nearest = useQuery(findNearestAccount, position ? { lat: position.lat, lng: position.lng } : null);
   const account = useRecord('accounts', pickedId ?? nearest?.id);
-  const { lat = null, lng = null } = account ?? {};
-  const distance = position && lat !== null && lng !== null ? metresBetween(position, { lat, lng }) : Infinity;
+  const site = account && pointOf(account);
+  const distance = position && site ? metresBetween(position, site) : Infinity;
   return {
     account,
     metres: distance <= CHECK_IN_RADIUS_M ? formatNumber(Math.round(distance)) : null,

@@ -6,13 +6,13 @@ import { useQuery, useViewer } from '../../store/hooks';
 import { usePresence } from '../../store/presence';
 import { IconDisc } from '../common/Icon';
 import { Text } from '../common/Text';
-import { formatCoordinates } from './coordinates';
+import { formatCoordinates, pointOf } from './coordinates';
 
 /** Where a member of the team was last, or why that is not known. */
 export function LastPosition({ userId }: { userId: string }) {
   const { org, users } = useViewer();
-  const { lastLat = null, lastLng = null, lastLocationAt = null } = usePresence()[userId] ?? {};
-  const point = lastLat !== null && lastLng !== null ? { lat: lastLat, lng: lastLng } : null;
+  const { lastLat, lastLng, lastLocationAt } = usePresence()[userId] ?? {};
+  const point = pointOf({ lat: lastLat, lng: lastLng });
   const near = useQuery(findNearestAccount, point);
   const whyNone = !org.trackingEnabled ? 'trackingOff' : users.get(userId)?.locationConsent ? 'noneYet' : 'notAgreed';
   return (
@@ -23,7 +23,7 @@ export function LastPosition({ userId }: { userId: string }) {
           {dotted(t('location.lastPosition'), lastLocationAt && formatDayAndTime(lastLocationAt))}
         </Text>
         {near && <Text>{t('location.near', { name: near.name })}</Text>}
-        <Text selectable>{point ? formatCoordinates(point) : t(`location.${whyNone}`)}</Text>
+        <Text selectable>{formatCoordinates(point) ?? t(`location.${whyNone}`)}</Text>
       </View>
     </View>
   );

@@ -15,8 +15,8 @@ import { Page, useGoBack } from '../common/Page';
 import { Tap } from '../common/Tap';
 import { Heading, Text } from '../common/Text';
 import { WithRecord } from '../common/WithRecord';
-import { formatPoint, pointOf } from '../customers/customerText';
 import { useFieldText } from '../history/useFieldText';
+import { formatCoordinates, pointOf } from '../location/coordinates';
 import { ChooseDuplicate } from './ChooseDuplicate';
 
 function Side({ role, name, owner }: { role: string; name: string; owner: string | undefined }) {
@@ -75,7 +75,7 @@ function SideBySide({ table, kept, other, onChooseAnother }: Props) {
   const names = { kept: recordName(table, kept), other: recordName(table, other) };
   const conflicts = conflictingFields(table, kept, other);
   const shown = (row: Row<MergeTable>, field: string) =>
-    (field === 'lat' && 'lat' in row && formatPoint(pointOf(row))) || textOf(field, valueOf(row, field));
+    (field === 'lat' && 'lat' in row && formatCoordinates(pointOf(row))) || textOf(field, valueOf(row, field));
   const choose = (field: string, takes: boolean) =>
     setTake([...take.filter((each) => each !== field), ...(takes ? [field] : [])]);
   async function merge() {

@@ -29,7 +29,7 @@ export function NotificationsScreen() {
       footer={needsExactAlarms && <Button kind="link" label={t('notifications.exact')} onPress={openExactAlarms} />}
     >
       <PagedList
-        list={{ rows, loadMore() {} }}
+        list={{ rows }}
         header={
           <View className="px-4 pb-2.5">
             <AlertsOff />

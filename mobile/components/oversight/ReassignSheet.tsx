@@ -12,6 +12,7 @@ import { useQuery, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
 import { PickerField } from '../common/fields/ChoiceFields';
 import { FormSheet } from '../common/FormSheet';
+import { named } from '../common/options';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
 
@@ -51,7 +52,7 @@ export function ReassignSheet({ table, ids, onClose, onDone }: Props) {
   const allWork = useQuery(countOpenWork, from ? { userId: from.id } : null);
   const options = activeTeam(viewer)
     .filter(({ id }) => id !== from?.id)
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map(named);
   const reassign = submit(async ({ ownerId }) => {
     if (table === 'users') await save('users', { transferToId: ownerId }, ids[0]);
     else await saveAll(ids.map((id) => ({ table, id, payload: { ownerId } })));

@@ -62,7 +62,7 @@ function Targets({ scope, firstMonth }: { scope: string; firstMonth: string }) {
         />
       </View>
       <PagedList
-        list={{ rows: people, loadMore() {} }}
+        list={{ rows: people }}
         empty={<NoMatches />}
         renderRow={(user) => {
           const [amount = '0', isEditable] = [targets?.[user.id], maySetTarget(viewer, user.id)];

@@ -42,7 +42,7 @@ export function TeamView() {
     <>
       <LensChips />
       <PagedList
-        list={{ rows: review?.people, loadMore() {} }}
+        list={{ rows: review?.people }}
         header={header}
         renderRow={(person) => (
           <StandingCard person={person} period={lens.period} lastSyncAt={presence[person.id]?.lastSyncAt} />

@@ -9,6 +9,7 @@ import { AddButton, Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { ChipRow, ChoiceChips } from '../common/Chips';
 import { EmptyState, NoMatches } from '../common/EmptyState';
+import { all } from '../common/options';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { Pill } from '../common/Pill';
@@ -16,7 +17,7 @@ import { SearchBox } from '../common/SearchBox';
 import { Text } from '../common/Text';
 
 const activeOptions = [
-  { value: null, label: t('common.all') },
+  all,
   { value: true, label: t('products.active') },
   { value: false, label: t('products.inactive') },
 ];

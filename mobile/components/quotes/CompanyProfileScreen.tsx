@@ -5,12 +5,11 @@ import { pickPicture } from '../../device/picture';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { ChipsField } from '../common/fields/ChoiceFields';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
-import { Page, useGoBack } from '../common/Page';
+import { useGoBack } from '../common/Page';
 import { Text } from '../common/Text';
 import { useRecordForm } from '../common/useForm';
 
@@ -55,7 +54,7 @@ function LogoField() {
   );
 }
 
-function ProfileForm() {
+export function CompanyProfileScreen() {
   const { form, saveThen } = useRecordForm('organisations', profileInput, useViewer().org);
   return (
     <FormPage title={t('quotes.profile.title')} form={form} onSubmit={saveThen(useGoBack())}>
@@ -76,14 +75,5 @@ function ProfileForm() {
       />
       <ChipsField name="paperSize" label={t('quotes.profile.paperSize')} options={paperOptions} />
     </FormPage>
-  );
-}
-
-export function CompanyProfileScreen() {
-  if (useViewer().user.role === 'admin') return <ProfileForm />;
-  return (
-    <Page title={t('quotes.profile.title')}>
-      <EmptyState icon="lock" title={t('quotes.profile.adminOnly')} />
-    </Page>
   );
 }

@@ -5,8 +5,7 @@ import { t } from '../../i18n/i18n';
 import { useQuery } from '../../store/hooks';
 import { PickerField } from '../common/fields/ChoiceFields';
 import { RecordField } from '../common/fields/RecordField';
-
-const none = { value: null, label: t('common.none') };
+import { none, named } from '../common/options';
 
 /** A quote's customer with its addressee and deal. A newly chosen customer starts with its primary contact and no deal. */
 export function LinkFields() {
@@ -25,11 +24,7 @@ export function LinkFields() {
     <>
       <RecordField name="accountId" table="accounts" label={t('quotes.customer')} required />
       {choices && choices.contacts.length > 0 && (
-        <PickerField
-          name="contactId"
-          label={t('quotes.addressee')}
-          options={[none, ...choices.contacts.map(({ id, name }) => ({ value: id, label: name }))]}
-        />
+        <PickerField name="contactId" label={t('quotes.addressee')} options={[none, ...choices.contacts.map(named)]} />
       )}
       {choices && choices.deals.length > 0 && (
         <PickerField

@@ -4,11 +4,11 @@ import { quoteKinds } from '@sales-crm/core/quotes/schema';
 import { useState } from 'react';
 import { dotted, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { useFilters } from '../../store/filters';
 import { usePagedQuery, useQuery, useViewer } from '../../store/hooks';
 import { AddButton, Button } from '../common/Button';
 import { Chip, ChipRow, MenuChip, type Option } from '../common/Chips';
 import { EmptyState, NoMatches } from '../common/EmptyState';
+import { OwnerChip, useOwnedFilters } from '../common/OwnerChip';
 import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
@@ -28,13 +28,9 @@ const statusOptions: Option<Filters['status']>[] = [
 ];
 
 function FilterChips({ filters, onChange }: { filters: Filters; onChange(values: Partial<Filters>): void }) {
-  const { user, users, team } = useViewer();
+  const { user } = useViewer();
   const toDecide = useQuery(countQuotes, user.role === 'rep' ? null : { status: 'to_decide' });
   const isDeciding = filters.status === 'to_decide';
-  const ownerOptions = [
-    { value: null, label: t('quotes.filters.anyOwner') },
-    ...[...users.values()].filter(({ id }) => team.has(id)).map(({ id, name }) => ({ value: id, label: name })),
-  ];
   return (
     <ChipRow>
       {(isDeciding || Boolean(toDecide)) && (
@@ -63,14 +59,7 @@ function FilterChips({ filters, onChange }: { filters: Filters; onChange(values:
           onPress={() => onChange({ kind: filters.kind === kind ? null : kind })}
         />
       ))}
-      {(team.size > 1 || filters.ownerId !== null) && (
-        <MenuChip
-          label={t('common.owner')}
-          options={ownerOptions}
-          value={filters.ownerId}
-          onChange={(ownerId) => onChange({ ownerId })}
-        />
-      )}
+      <OwnerChip value={filters.ownerId} onChange={onChange} />
     </ChipRow>
   );
 }
@@ -78,7 +67,7 @@ function FilterChips({ filters, onChange }: { filters: Filters; onChange(values:
 export function QuoteListScreen() {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useFilters('quotes', DEFAULTS);
+  const [filters, setFilters] = useOwnedFilters('quotes', DEFAULTS);
   const list = usePagedQuery(listQuotes, { ...filters, search });
   const count = useQuery(countQuotes, { ...filters, search }, { after: list });
   const add = () => navigation.navigate('NewQuote');

@@ -15,6 +15,7 @@ import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { ChipRow, ChoiceChips } from '../common/Chips';
 import { EmptyState, NoMatches } from '../common/EmptyState';
+import { all } from '../common/options';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
@@ -29,10 +30,7 @@ const KINDS = {
   quotes: { icon: 'file-text', screen: 'Quote' },
 } as const;
 
-const kindOptions = [
-  { value: null, label: t('common.all') },
-  ...searchedTables.map((value) => ({ value, label: t(`search.kinds.${value}`) })),
-];
+const kindOptions = [all, ...searchedTables.map((value) => ({ value, label: t(`search.kinds.${value}`) }))];
 
 function HitRow({ hit: { table, id, title, detail, phone, accountId } }: { hit: Hit }) {
   const navigation = useNavigation();

@@ -8,6 +8,7 @@ import { useQuery, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
 import { ChipsField } from '../common/fields/ChoiceFields';
 import { FormSheet } from '../common/FormSheet';
+import { named } from '../common/options';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
 
@@ -16,7 +17,7 @@ const removalForm = z.object({ replacedById: stageInput.shape.replacedById.unwra
 export function RemoveStageSheet({ stage, onClose }: { stage: Stage; onClose(): void }) {
   const options = stagesOfKind(useViewer(), stage.kind)
     .filter(({ id }) => id !== stage.id)
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map(named);
   const count = useQuery(countDeals, { stageId: stage.id });
   const { form, submit } = useForm(removalForm, {});
   const remove = submit(async (removal) => {

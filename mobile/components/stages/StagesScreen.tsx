@@ -8,7 +8,6 @@ import { saveAll } from '../../store/edits';
 import { useViewer } from '../../store/hooks';
 import { Button, IconButton } from '../common/Button';
 import { RowCard } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
 import { Page } from '../common/Page';
 import { LostReasons } from './LostReasons';
 import { RemoveStageSheet } from './RemoveStageSheet';
@@ -57,13 +56,6 @@ export function StagesScreen() {
   const viewer = useViewer();
   const [editing, setEditing] = useState<{ stage?: Stage } | null>(null);
   const [removing, setRemoving] = useState<Stage | null>(null);
-  if (viewer.user.role !== 'admin') {
-    return (
-      <Page title={t('deals.stages.title')}>
-        <EmptyState icon="lock" title={t('deals.stages.adminOnly')} />
-      </Page>
-    );
-  }
   const edited = editing?.stage;
   const isRemovable = edited && stagesOfKind(viewer, edited.kind).length > 1;
   return (

@@ -44,7 +44,7 @@ export function SyncScreen() {
       footer={<Button label={t('sync.now')} icon="refresh-cw" onPress={syncNow} />}
     >
       <PagedList
-        list={{ rows: useUnsent(), loadMore() {} }}
+        list={{ rows: useUnsent() }}
         header={<Standing />}
         empty={<EmptyState icon="check" title={t('sync.allSent')} hint={t('sync.allSentHint')} />}
         renderRow={(item) => <UnsentCard item={item} />}

@@ -10,7 +10,7 @@ export function useEditorOf(table: TableName, record: AnyRow | null | undefined)
   const editors: Partial<Record<TableName, () => void>> = {
     leads: () => navigate('LeadForm', { id }),
     accounts: () => navigate('CustomerForm', { id }),
-    contacts: () => navigate('Customer', { id: record.accountId as string }),
+    contacts: () => navigate('ContactForm', { id }),
     deals: () => navigate('DealForm', { id }),
     quotes: () => navigate('Quote', { id }),
     cases: () => navigate('CaseForm', { id }),
@@ -18,9 +18,9 @@ export function useEditorOf(table: TableName, record: AnyRow | null | undefined)
     activities: () => (isPlanned ? navigate('TaskForm', { id }) : navigate('LogActivity', { id })),
     users: () => navigate('Member', { id }),
     organisations: () => navigate('Organisation'),
-    products: () => navigate('Products'),
+    products: () => navigate('ProductForm', { id }),
     stages: () => navigate('Stages'),
-    templates: () => navigate('Templates'),
+    templates: () => navigate('TemplateForm', { id }),
     customFields: () => navigate('CustomFields'),
   };
   return editors[table] ?? null;

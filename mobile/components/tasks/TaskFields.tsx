@@ -9,6 +9,7 @@ import { ChipRow, ChoiceChips } from '../common/Chips';
 import { ChipsField, PickerField } from '../common/fields/ChoiceFields';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { RecordField } from '../common/fields/RecordField';
+import { none } from '../common/options';
 import { useNow } from './useNow';
 
 /** The usual choices and, if it is not among them, the one that a record already has. */
@@ -44,7 +45,7 @@ export function ReminderField() {
 }
 
 const linkOptions = [
-  { value: null, label: t('common.none') },
+  none,
   ...(Object.keys(relatedTables) as RelatedType[]).map((value) => ({ value, label: t(`tasks.linkTypes.${value}`) })),
 ];
 

@@ -7,7 +7,7 @@ import type { Routes, ScreenProps } from '../../app/routes';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { inBackground } from '../../store/background';
-import { removeWithUndo, restore, save } from '../../store/edits';
+import { restore, save } from '../../store/edits';
 import { useRecord, useViewer } from '../../store/hooks';
 import { allowAlerts, usePermissions } from '../../store/permissions';
 import { Button, IconButton } from '../common/Button';
@@ -17,6 +17,7 @@ import { TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
 import { useGoBack } from '../common/Page';
 import { useRecordForm } from '../common/useForm';
+import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
 import { useOpenRecord } from '../notifications/useOpenRecord';
 import { completeTask } from './completion';
@@ -50,10 +51,7 @@ function TaskForm({ task, preset = {} }: { task?: Task; preset: Routes['TaskForm
     if (mayAsk && form.getValues('remindMin') !== null) void inBackground(allowAlerts);
     goBack();
   }
-  async function remove() {
-    await removeWithUndo('activities', [id], t('tasks.deleted'));
-    goBack();
-  }
+  const remove = useRemove('activities', id, t('tasks.deleted'));
   const finish = saveThen(async () => {
     await completeTask(id);
     goBack();

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { ChipsField, PickerField } from '../common/fields/ChoiceFields';
+import { named } from '../common/options';
 
 /** Role and manager, as far as the viewer may choose them: for a colleague or, with no id, for an invite. */
 export function PositionFields({ userId }: { userId?: string }) {
@@ -12,7 +13,7 @@ export function PositionFields({ userId }: { userId?: string }) {
   const role = useWatch<{ role: Role }>({ name: 'role' }) as Role;
   const present = viewer.users.get(viewer.users.get(userId ?? '')?.managerId ?? '');
   const managers = [...new Set([...(present ? [present] : []), ...eligibleManagers(viewer, userId)])];
-  const managerOptions = managers.map(({ id, name }) => ({ value: id, label: name }));
+  const managerOptions = managers.map(named);
   return (
     <>
       <ChipsField

@@ -10,6 +10,7 @@ import { showDone } from '../../store/toasts';
 import { Detail } from '../common/Card';
 import { PickerField } from '../common/fields/ChoiceFields';
 import { FormSheet } from '../common/FormSheet';
+import { named } from '../common/options';
 import { Text } from '../common/Text';
 import { useForm } from '../common/useForm';
 
@@ -45,10 +46,7 @@ export function TransferSheet({ user, deactivates, onClose }: { user: User; deac
       <PickerField
         name="transferToId"
         label={t('team.heir')}
-        options={[
-          { value: null, label: t('common.choose') },
-          ...colleagues.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        options={[{ value: null, label: t('common.choose') }, ...colleagues.map(named)]}
       />
     </FormSheet>
   );

@@ -7,6 +7,7 @@ import { useQuery } from '../../store/hooks';
 import { ChipsField, PickerField } from '../common/fields/ChoiceFields';
 import { DateField } from '../common/fields/DateField';
 import { TextField } from '../common/fields/TextField';
+import { none, named } from '../common/options';
 
 const typeOptions = loggedTypes.map((value) => ({ value, label: t(`common.activityTypes.${value}`) }));
 const outcomeOptions = outcomesOf('call').map((value) => ({ value, label: t(`contact.outcomes.${value}`) }));
@@ -25,10 +26,7 @@ export function ActivityFields({ accountId }: { accountId: string | null | undef
         <PickerField
           name="contactId"
           label={t('customers.fields.contactId')}
-          options={[
-            { value: null, label: t('common.none') },
-            ...contacts.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={[none, ...contacts.map(named)]}
         />
       )}
       <DateField name="doneAt" label={t('timeline.when')} withTime />

@@ -3,13 +3,13 @@ import type { Row } from '@sales-crm/core/database/tables';
 import { correctionInput } from '@sales-crm/core/history/logging';
 import { formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { removeWithUndo } from '../../store/edits';
 import { useRecord, useViewer } from '../../store/hooks';
 import { IconButton } from '../common/Button';
 import { Card, Detail } from '../common/Card';
 import { FormPage } from '../common/FormPage';
 import { Page, useGoBack } from '../common/Page';
 import { useRecordForm } from '../common/useForm';
+import { useRemove } from '../common/useRemove';
 import { ActivityFields } from './ActivityFields';
 
 type Props = { activity: Row<'activities'> };
@@ -23,10 +23,7 @@ function Correction({ activity }: Props) {
     if (type !== activity.type && (type !== 'call' || outcome === 'sent')) form.setValue('outcome', null);
     return saveThen(goBack)();
   }
-  async function remove() {
-    await removeWithUndo('activities', [activity.id], t('timeline.deleted'));
-    goBack();
-  }
+  const remove = useRemove('activities', activity.id, t('timeline.deleted'));
   return (
     <FormPage
       title={t('timeline.correctTitle')}

@@ -29,7 +29,6 @@ export const cases = {
   reopenOver: 'Resolved {{resolved}}, more than {{days}} days ago, so it can no longer be reopened.',
   closeTitle: 'Close this case?',
   closeBody: 'Closing is final: the case cannot be reopened or edited.',
-  reassign: 'Reassign',
   deleted: 'Case deleted',
   comments: 'Comments',
   comment: 'Comment',

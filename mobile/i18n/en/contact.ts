@@ -39,7 +39,6 @@ export const contact = {
     add: 'Add template',
     newTitle: 'New template',
     editTitle: 'Edit template',
-    adminOnly: 'Only an admin can change templates.',
     channel: 'Used for',
     name: 'Name',
     subject: 'Subject',

@@ -14,5 +14,4 @@ export const customFields = {
   alsoForHint: 'The value then carries over when a lead is converted.',
   moveUp: 'Move {{label}} up',
   removed: 'Field removed',
-  adminOnly: 'Only an admin can change custom fields',
 } as const;

@@ -16,8 +16,6 @@ export const deals = {
   count_other: '{{count, number}} deals',
   percent: '{{value, number}}%',
   filters: {
-    wholeTeam: 'Whole team',
-    mine: 'Mine',
     anyDate: 'Any date',
     risk: 'Risk',
     allDeals: 'All deals',
@@ -94,14 +92,12 @@ export const deals = {
   days_other: '{{count}} days',
   soFar: '{{time}} so far',
   timeline: 'Timeline',
-  reassign: 'Reassign',
   changeHistory: 'Change history',
   deleted: 'Deal deleted',
   isDeleted: 'This deal was deleted.',
 
   stages: {
     title: 'Stages',
-    adminOnly: 'Only an admin can change the stages',
     add: 'Add stage',
     newTitle: 'New stage',
     editTitle: 'Edit stage',

@@ -27,7 +27,6 @@ export const leads = {
   sources: { web: 'Web', referral: 'Referral', event: 'Event', cold: 'Cold', other: 'Other' },
 
   open: 'Open',
-  anyOwner: 'Any owner',
   anySource: 'Any source',
   attention: 'Needs attention',
   anyFlag: 'Any lead',

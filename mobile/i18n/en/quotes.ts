@@ -13,7 +13,6 @@ export const quotes = {
     order: 'Orders',
     status: 'Status',
     anyStatus: 'Any status',
-    anyOwner: 'Anyone',
     expiringSoon: 'Expiring soon',
     to_decide: 'For me to approve',
     rejected: 'Not approved or declined',
@@ -195,6 +194,5 @@ export const quotes = {
     logoHint: 'A PNG or JPEG of up to 200 kB',
     chooseLogo: 'Choose a logo',
     removeLogo: 'Remove logo',
-    adminOnly: 'Only an admin can change the company profile',
   },
 } as const;

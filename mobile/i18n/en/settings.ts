@@ -1,4 +1,5 @@
 export const settings = {
+  adminOnly: 'Only an admin can change this',
   you: 'You',
   profile: 'Profile',
   phone: 'Phone',

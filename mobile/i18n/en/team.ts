@@ -1,4 +1,6 @@
 export const team = {
+  wholeTeam: 'Whole team',
+  mine: 'Mine',
   title: 'Team',
   summary: 'Invites, roles and handovers',
   searchHint: 'Name or e-mail',

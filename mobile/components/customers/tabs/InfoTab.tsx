@@ -11,7 +11,7 @@ import { EmptyState } from '../../common/EmptyState';
 import { Pill } from '../../common/Pill';
 import { Text } from '../../common/Text';
 import { CustomFieldDetails } from '../../customFields/CustomFieldDetails';
-import { formatPoint, pointOf } from '../customerText';
+import { formatCoordinates, pointOf } from '../../location/coordinates';
 import type { TabProps } from './TabList';
 
 type Values = Partial<
@@ -45,7 +45,7 @@ export function InfoTab({ account, header, isOwn }: TabProps) {
   const { navigate } = useNavigation();
   const { users } = useViewer();
   const { id, phone, email, website, address, pinnedNote, billingAddress, taxNumber, paymentTerms, tags } = account;
-  const reach = { phone, email, website, address, position: formatPoint(pointOf(account)) };
+  const reach = { phone, email, website, address, position: formatCoordinates(pointOf(account)) };
   const billing = { billingAddress, taxNumber, taxExempt: account.taxExempt ? t('common.yes') : null, paymentTerms };
   const url = websiteUrl(website);
   return (
