@@ -44,7 +44,7 @@ test('the outcome sheet survives the app closing, and dismissing it logs nothing
   await app.page.reload();
   await app.fill({ Notes: 'Half a thought' });
   await app.tap('Close');
-  await app.sees('Your note has not been saved.');
+  await app.sees('What you typed here has not been saved.');
   await app.tap('Discard');
   await app.doesNotSee('How did the call go?');
   await app.page.reload();
