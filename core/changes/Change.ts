@@ -11,8 +11,8 @@ export interface PushMessage {
   body: string;
   /** The record that a tap opens, where there is one. */
   data: { table?: TableName; id?: string };
-  /** Messages of one series that a user has not yet received become one, worded by `summary`. */
-  series?: { key: string; summary(count: number): Omit<PushMessage, 'series'> };
+  /** Messages of one series and sender that a user has not yet received become one, worded by `summary`. */
+  series?: { key: string; senderId: string; summary(count: number): Omit<PushMessage, 'series'> };
 }
 
 /** What only the server may do. Its effects commit or roll back with the change. */

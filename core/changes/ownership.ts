@@ -44,7 +44,8 @@ export async function tellNewOwner({ viewer: { user }, authority }: Change, tabl
     body: name,
     data: { table, id: row.id },
     series: {
-      key: `reassigned ${table} ${user.id}`,
+      key: `reassigned ${table}`,
+      senderId: user.id,
       summary: (count) => ({
         title: `${user.name} gave you ${count} ${noun}s`,
         body: `${name} and ${count - 1} more`,

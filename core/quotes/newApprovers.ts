@@ -42,7 +42,8 @@ export async function askNewApprovers(change: Change) {
         body: `It belongs to ${users.get(ownerId)?.name} and now waits for you.`,
         data: { table: 'quotes', id },
         series: {
-          key: `approvals ${viewer.user.id}`,
+          key: 'approvals',
+          senderId: viewer.user.id,
           summary: (count) => ({
             title: `${count} quotes need your approval`,
             body: `${number} and ${count - 1} more now wait for you.`,

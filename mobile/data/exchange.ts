@@ -10,12 +10,18 @@ interface Listeners {
 
 /** Sends everything that can be sent, oldest first. */
 async function pushOutbox(store: LocalStore, api: Api, { onOutcomes }: Listeners) {
-  for (let items = nextBatch(await store.outbox()); items.length > 0; items = nextBatch(await store.outbox())) {
+  for (;;) {
+    const outbox = await store.outbox();
+    const items = nextBatch(outbox);
+    if (items.length === 0) return;
+    const sending = new Set(items.map(({ id }) => id));
+    // The server then keeps back a notification that sums up these items until it has the rest.
+    const more = nextBatch(outbox.filter(({ id }) => !sending.has(id))).length > 0;
     await store.countAttempt(items);
     const { outcomes } = await api.request<{ outcomes: Outcome[] }>({
       method: 'POST',
       url: '/outbox/batch',
-      data: { items },
+      data: { items, more },
     });
     await store.takeOutcomes(outcomes);
     onOutcomes?.(outcomes);

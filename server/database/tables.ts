@@ -34,6 +34,9 @@ export interface ServerTables extends Tables {
     deliveredAt: string | null;
     series: string | null;
     seriesCount: number | null;
+    /** Whose edits made a series, and until when it waits for the rest of them. */
+    senderId: string | null;
+    heldUntil: string | null;
   };
   /** `flagged` marks a position of poor accuracy. */
   locationPings: Ping & { orgId: string; userId: string; flagged: number };

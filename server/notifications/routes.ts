@@ -15,15 +15,17 @@ export const notificationRoutes: Routes = (app, { db, clock }) => {
   // Reading removes nothing, so an answer that is lost on its way loses no message.
   app.get('/notifications', async ({ caller }): Promise<{ notifications: Push[] }> => {
     const userId = caller.viewer.user.id;
+    const now = clock().toISOString();
     const build = () =>
       db
         .selectFrom('notifications')
         .select(['id', 'title', 'body', 'data', 'createdAt'])
         .where('userId', '=', userId)
         .where('deliveredAt', 'is', null)
+        .where((eb) => eb.or([eb('heldUntil', 'is', null), eb('heldUntil', '<=', now)]))
         .orderBy('createdAt', 'desc')
         .limit(sql.lit(INBOX_LIMIT));
-    const newest = await runPrepared(db, 'queued notifications', build, [userId]);
+    const newest = await runPrepared(db, 'queued notifications', build, [userId, now]);
     return { notifications: newest.map((row) => ({ ...row, data: JSON.parse(row.data) as Push['data'] })).reverse() };
   });
 

@@ -7,6 +7,7 @@ import type { OutboxItem, Outcome, RowsByTable } from '@sales-crm/core/sync/cont
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { deactivated } from '../auth/caller';
 import type { ServerDatabase, ServerTables } from '../database/tables';
+import { holdSeries, releaseSeries } from '../notifications/queue';
 import type { Services } from '../services';
 import { fetchRows, isReader, redacted, stillVisible } from './audience';
 import type { OrgTransaction } from './OrgTransaction';
@@ -98,11 +99,13 @@ async function settle(transaction: OrgTransaction, userId: string, item: OutboxI
   }
 }
 
-/** Applies a user's items in order. Resolves only once their outcomes are durable. */
-export const push = ({ writer }: Services, { org, user }: Viewer, items: OutboxItem[]) =>
+/** Applies a user's items in order, and resolves once their outcomes are durable. `more` says whether another batch follows. */
+export const push = ({ writer }: Services, { org, user }: Viewer, items: OutboxItem[], more?: boolean) =>
   writer.submit(org.id, async (transaction) => {
     if (!transaction.viewer(user.id)?.user.active) throw deactivated();
     const outcomes: Outcome[] = [];
     for (const item of items) outcomes.push(await settle(transaction, user.id, item));
+    if (more) await holdSeries(transaction.db, user.id, transaction.now);
+    if (more === false) await releaseSeries(transaction.db, user.id);
     return outcomes;
   });

@@ -16,7 +16,10 @@ const pullQuery = z.object({
   limit: z.coerce.number().int().min(1).max(PAGE_ROWS).default(PAGE_ROWS),
 });
 
-const batch = z.object({ items: z.array(outboxItem).max(BATCH_LIMIT, `A batch holds at most ${BATCH_LIMIT} items`) });
+const batch = z.object({
+  items: z.array(outboxItem).max(BATCH_LIMIT, `A batch holds at most ${BATCH_LIMIT} items`),
+  more: z.boolean().optional(),
+});
 
 export const syncRoutes: Routes = (app, services) => {
   app.get('/sync', { schema: { querystring: pullQuery } }, (request) => pull(services, request.caller, request.query));
@@ -29,6 +32,6 @@ export const syncRoutes: Routes = (app, services) => {
   });
 
   app.post('/outbox/batch', { schema: { body: batch } }, async (request) => ({
-    outcomes: await push(services, request.caller.viewer, request.body.items),
+    outcomes: await push(services, request.caller.viewer, request.body.items, request.body.more),
   }));
 };

@@ -7,8 +7,9 @@ import { listSlice } from '@sales-crm/core/reports/records';
 import { needsAttention } from '@sales-crm/core/reports/team';
 import { waterfall } from '@sales-crm/core/reports/waterfall';
 import { targetId } from '@sales-crm/core/targets/schema';
-import { beforeEach, expect, test } from 'vitest';
-import { item } from '../../../demo/client';
+import type { SessionAnswer } from '@sales-crm/core/team/credentials';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { Client, item, PASSWORD } from '../../../demo/client';
 import { sharedServer } from '../../support/sharedServer';
 import { storeOnServer } from '../../support/storeOnServer';
 
@@ -249,16 +250,44 @@ test('a reassignment moves what its preview said', async () => {
   ]);
 });
 
-test('a selection larger than one request is one notification, and a later one is another', async () => {
+test('a selection larger than one request is one notification, however often its new owner looks', async () => {
   const leads = Array.from({ length: 131 }, (_, index) => item('leads', { company: `Lead ${index}` }));
   await firm.rep.saveAll(leads);
-  const [last, ...reassignments] = leads.map(({ recordId }) => item('leads', { ownerId: firm.colleague.id }, recordId));
-  await firm.manager.saveAll(reassignments);
-  const inbox = await inboxOf(firm.colleague);
-  expect(inbox).toMatchObject([{ title: 'Sales Manager gave you 130 leads' }]);
-  await firm.colleague.call('POST', '/notifications/acknowledge', { ids: [inbox[0].id] });
-  await firm.manager.saveAll([last]);
+  const { store, sync } = await storeOnServer(firm.manager);
+  const [last, ...selection] = leads.map(
+    ({ recordId: id }) => ({ table: 'leads', id, payload: { ownerId: firm.colleague.id } }) as const,
+  );
+  // The third request holds no reassignment.
+  const others = Array.from(
+    { length: 71 },
+    () => ({ table: 'leads', id: randomUUID(), payload: { company: 'Own' } }) as const,
+  );
+  await store.save([...selection, ...others]);
+  const looks = [];
+  const takeOutcomes = store.takeOutcomes.bind(store);
+  vi.spyOn(store, 'takeOutcomes').mockImplementation(async (outcomes) => {
+    looks.push(await inboxOf(firm.colleague));
+    return takeOutcomes(outcomes);
+  });
+  await sync();
+  expect(looks).toMatchObject([[], [], [{ title: 'Sales Manager gave you 130 leads' }]]);
+
+  await firm.colleague.call('POST', '/notifications/acknowledge', { ids: [looks[2][0].id] });
+  await store.save([last]);
+  await sync();
   expect(await inboxOf(firm.colleague)).toMatchObject([{ title: 'Sales Manager gave you a lead', body: 'Lead 0' }]);
+});
+
+test('a notification waits an hour for the rest of a selection, and no longer', async () => {
+  const items = [item('accounts', { ownerId: firm.colleague.id }, account.id)];
+  await firm.manager.call('POST', '/outbox/batch', { items, more: true });
+  const inboxAfter = async (minutes) => {
+    server.setClock(Date.parse(NOW) + minutes * 60_000);
+    const { email } = firm.colleague.session.user;
+    const session = await firm.colleague.call<SessionAnswer>('POST', '/auth/login', { email, password: PASSWORD });
+    return inboxOf(new Client(server.address, session));
+  };
+  expect([await inboxAfter(59), await inboxAfter(62)]).toMatchObject([[], [{ body: 'Acme Tools' }]]);
 });
 
 test('a comment on a deal notifies its owner, and her own note does not', async () => {
