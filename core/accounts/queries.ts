@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { inTeam, matchesSearch, sumMinorUnits, type Page, type Reading } from '../database/reading';
+import { countRows, inTeam, matchesSearch, sumMinorUnits, type Page, type Reading } from '../database/reading';
 import { radians } from '../location/rules';
 import type { Point } from '../location/schema';
 import { fromMinorUnits } from '../money/amounts';
@@ -92,12 +92,8 @@ export async function listCustomers(reading: Reading, view: CustomerFilter & Cus
 
 export type ListedCustomer = Awaited<ReturnType<typeof listCustomers>>[number];
 
-export async function countCustomers(reading: Reading, filter: CustomerFilter) {
-  const { count } = await matchingCustomers(reading, filter)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countCustomers = (reading: Reading, filter: CustomerFilter) =>
+  countRows(matchingCustomers(reading, filter));
 
 const sortedOnce = (values: string[]) => [...new Set(values)].sort((a, b) => a.localeCompare(b));
 

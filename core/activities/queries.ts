@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Page, Reading } from '../database/reading';
+import { countRows } from '../database/reading';
 import type { RelatedType } from './schema';
 
 const openActivities = ({ db, org }: Reading) =>
@@ -38,10 +39,7 @@ export async function findBacklog(reading: Reading, { before, keep }: { before: 
     .offset(keep - 1)
     .executeTakeFirst();
   if (!oldestKept?.dueAt) return { from: null, earlier: 0 };
-  const { earlier } = await late
-    .where('dueAt', '<', oldestKept.dueAt)
-    .select((eb) => eb.fn.countAll<number>().as('earlier'))
-    .executeTakeFirstOrThrow();
+  const earlier = await countRows(late.where('dueAt', '<', oldestKept.dueAt));
   return { from: earlier > 0 ? oldestKept.dueAt : null, earlier };
 }
 

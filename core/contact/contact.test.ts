@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { followUpTime } from './followUps';
 import { callLink, directionsLink, emailLink, textLink } from './links';
-import { followUpTime, outcomeEdits } from './outcome';
+import { outcomeEdits } from './outcome';
 import { fillTemplate } from './templates';
 
 test.each([

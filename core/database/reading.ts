@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Viewer } from '../team/directory';
 import { searchTerms } from '../text/search';
 import { RowStore } from './rows';
@@ -39,3 +39,9 @@ export const inTeam = ({ user, team }: Viewer, columnName: string): Expression<S
 /** A sum of minor units as text, which stays exact past 2^53. Read it with `fromMinorUnits`. */
 export const sumMinorUnits = (amount: string | Expression<unknown>) =>
   sql<string>`cast(coalesce(sum(${typeof amount === 'string' ? sql.ref(amount) : amount}), 0) as text)`;
+
+export const rowCount = sql<number>`count(*)`.as('count');
+
+/** How many rows a query that selects nothing yet would give. */
+export const countRows = async <Schema, From extends keyof Schema>(query: SelectQueryBuilder<Schema, From, object>) =>
+  ((await query.select(rowCount).executeTakeFirstOrThrow()) as { count: number }).count;

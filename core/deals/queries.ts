@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { sumMinorUnits, type Page, type Reading } from '../database/reading';
+import { countRows, rowCount, sumMinorUnits, type Page, type Reading } from '../database/reading';
 import { fromMinorUnits, percentOf, sumAmounts } from '../money/amounts';
 import type { Period } from '../time/calendar';
 import { matchingDeals, type DealFilter } from './filter';
@@ -61,7 +61,7 @@ export async function summarisePipeline(reading: Reading, { sort: _, ...filter }
   const { currency } = reading.org;
   const [first, ...others] = stageKinds.map((kind) =>
     matchingDeals(reading, filterOfKind(filter, kind))
-      .deals.select((eb) => ['stageId', eb.fn.countAll<number>().as('count'), sumMinorUnits('amount').as('units')])
+      .deals.select(['stageId', rowCount, sumMinorUnits('amount').as('units')])
       .groupBy('stageId'),
   );
   const sums = await others.reduce((all, next) => all.unionAll(next), first!).execute();
@@ -84,9 +84,4 @@ export async function summarisePipeline(reading: Reading, { sort: _, ...filter }
 }
 
 /** How many deals a stage holds, whenever they closed. */
-export async function countDeals(reading: Reading, filter: DealFilter) {
-  const { count } = await matchingDeals(reading, filter)
-    .deals.select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return Number(count);
-}
+export const countDeals = (reading: Reading, filter: DealFilter) => countRows(matchingDeals(reading, filter).deals);

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { activityInput, type RelatedType } from '../activities/schema';
-import { derivedId } from '../changes/ids';
 import * as inputs from '../changes/inputs';
-import type { Payload } from '../changes/registry';
-import { followUps, followUpTime } from '../contact/outcome';
+import { activityEdit, followUpEdits, followUpInput } from '../contact/followUps';
 
 export const loggedTypes = ['call', 'visit', 'note', 'email'] as const;
 
@@ -12,28 +10,23 @@ export const correctionInput = activityInput
   .pick({ type: true, title: true, notes: true, outcome: true, contactId: true })
   .extend({ doneAt: inputs.instant('Date and time') });
 
-export const logInput = correctionInput
-  .extend({
-    title: inputs.optionalText('Summary'),
-    relatedId: inputs.id('Customer'),
-    followUp: z.enum(followUps),
-    followUpTitle: inputs.requiredText('Next step'),
-    pickedAt: inputs.instant('Follow-up time').nullish(),
-  })
-  .refine(({ followUp, pickedAt }) => followUp !== 'pick' || pickedAt, { path: ['pickedAt'], error: 'Pick a time' });
+export const logInput = followUpInput.safeExtend({
+  ...correctionInput.shape,
+  title: inputs.optionalText('Summary'),
+  relatedId: inputs.id('Customer'),
+  followUpTitle: inputs.requiredText('Next step'),
+});
 
-/** The activity and its follow-up task, if one is asked for. Both ids follow from `id`, so saving twice logs once. */
+/** The activity and its follow-up task, if one is asked for. */
 export function logEdits(
   id: string,
   relatedType: RelatedType,
   { followUp, followUpTitle, pickedAt, ...logged }: z.output<typeof logInput> & { title: string },
   now: Date,
 ) {
-  const edit = (id: string, payload: Payload<'activities'>) => ({ table: 'activities' as const, id, payload });
   const { relatedId, contactId, type, outcome } = logged;
-  const happened = edit(id, { ...logged, relatedType, outcome: type === 'call' ? outcome : null, done: true });
-  if (followUp === 'none') return [happened];
-  const dueAt = followUp === 'pick' ? pickedAt : followUpTime(followUp, now);
-  const task = { type: 'task', title: followUpTitle, relatedType, relatedId, contactId, dueAt, remindMin: 0 } as const;
-  return [happened, edit(derivedId(id, 'followUp'), task)];
+  return [
+    activityEdit(id, { ...logged, relatedType, outcome: type === 'call' ? outcome : null, done: true }),
+    ...followUpEdits(id, { followUp, pickedAt }, { title: followUpTitle, relatedType, relatedId, contactId }, now),
+  ];
 }

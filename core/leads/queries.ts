@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
+import { countRows, inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
 import { emailKey, nameKey } from '../text/search';
 import { openLeadStatuses, type leadSources, type LeadStatus } from './schema';
 
@@ -62,12 +62,7 @@ export function listLeads(reading: Reading, filter: LeadFilter, { limit, offset 
 
 export type ListedLead = Awaited<ReturnType<typeof listLeads>>[number];
 
-export async function countLeads(reading: Reading, filter: LeadFilter) {
-  const { count } = await matchingLeads(reading, filter)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countLeads = (reading: Reading, filter: LeadFilter) => countRows(matchingLeads(reading, filter));
 
 export const hasLeads = async (reading: Reading) =>
   (await matchingLeads(reading, {}).select('id').limit(1).executeTakeFirst()) !== undefined;

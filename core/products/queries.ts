@@ -1,5 +1,5 @@
 import { decodeRow } from '../database/codec';
-import { matchesSearch, type Page, type Reading } from '../database/reading';
+import { countRows, matchesSearch, type Page, type Reading } from '../database/reading';
 
 interface ProductFilter {
   search: string;
@@ -26,12 +26,7 @@ export async function listProducts(reading: Reading, filter: ProductFilter, { li
   return stored.map((product) => decodeRow('products', product, reading.org.currency));
 }
 
-export async function countProducts(reading: Reading, filter: ProductFilter) {
-  const { count } = await matchingProducts(reading, filter)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countProducts = (reading: Reading, filter: ProductFilter) => countRows(matchingProducts(reading, filter));
 
 /** Today's list prices, by product id. */
 export async function listPricesOf({ db, org }: Reading, { ids }: { ids: string[] }): Promise<Record<string, string>> {

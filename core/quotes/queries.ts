@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { decodeRow } from '../database/codec';
-import { inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
+import { countRows, inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
 import { sumAmounts } from '../money/amounts';
 import { addDaysToDate, dateIn } from '../time/calendar';
 import { standingOf } from './lifeCycle';
@@ -78,12 +78,7 @@ export async function listQuotes(reading: Reading, filter: QuoteFilter, { limit,
 
 export type QuoteSummary = Awaited<ReturnType<typeof listQuotes>>[number];
 
-export async function countQuotes(reading: Reading, filter: QuoteFilter) {
-  const { count } = await matchingQuotes(reading, filter)
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countQuotes = (reading: Reading, filter: QuoteFilter) => countRows(matchingQuotes(reading, filter));
 
 /** Who did what to a quote, oldest first. */
 export async function eventsOf({ db, org }: Reading, { quoteId }: { quoteId: string }) {

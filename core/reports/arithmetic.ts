@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { sumMinorUnits, type Reading } from '../database/reading';
 import { fromMinorUnits, percentOf, sumAmounts } from '../money/amounts';
 
-export const rowCount = sql<number>`count(*)`.as('count');
 export const dealUnits = sumMinorUnits('deals.amount').as('units');
 
 /** A group of deals as SQL adds it up. */

@@ -1,7 +1,8 @@
 import { casePriorities } from '../cases/schema';
 import type { Reading } from '../database/reading';
+import { rowCount } from '../database/reading';
 import { stagesOfKind } from '../deals/stageMoves';
-import { dealUnits, ratio, rowCount, totalOf, weightOf, type Group } from './arithmetic';
+import { dealUnits, ratio, totalOf, weightOf, type Group } from './arithmetic';
 import { peopleIn, previous, rangeOf, type Lens } from './lens';
 import { contactsMade, leadsCreated, openCases, openDeals, wonDeals } from './sets';
 

@@ -1,9 +1,10 @@
 import Big from 'big.js';
 import { sql } from 'kysely';
 import type { Reading } from '../database/reading';
+import { rowCount } from '../database/reading';
 import { roundMoney, sumAmounts } from '../money/amounts';
 import { targetsBetween } from '../targets/queries';
-import { dealUnits, ratio, rowCount, totalOf, weightOf, type Group } from './arithmetic';
+import { dealUnits, ratio, totalOf, weightOf, type Group } from './arithmetic';
 import { wonIn } from './dashboard';
 import { peopleIn, rangeOf, type Lens } from './lens';
 import { openDeals } from './sets';

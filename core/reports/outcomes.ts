@@ -1,9 +1,10 @@
 import Big from 'big.js';
 import { sql } from 'kysely';
 import type { Reading } from '../database/reading';
+import { rowCount } from '../database/reading';
 import { stagesOfKind } from '../deals/stageMoves';
 import { roundMoney } from '../money/amounts';
-import { averageDays, dealUnits, minutesBetween, ratio, rowCount, totalOf } from './arithmetic';
+import { averageDays, dealUnits, minutesBetween, ratio, totalOf } from './arithmetic';
 import type { Lens } from './lens';
 import { lostDeals, stageExits, wonDeals } from './sets';
 

@@ -2,8 +2,8 @@ import { sql, type SqlBool } from 'kysely';
 import { openCaseStatuses } from '../cases/schema';
 import type { OwnedTable } from '../changes/ownership';
 import type { Reading } from '../database/reading';
+import { countRows } from '../database/reading';
 import { liveQuoteStatuses } from '../quotes/schema';
-import { rowCount } from './arithmetic';
 
 export type Moving = Partial<Record<OwnedTable | 'tasks', number>>;
 
@@ -29,7 +29,7 @@ export async function previewReassignment({ db, org }: Reading, { table, ids, to
   }
   const isIn = (statuses: readonly string[]) => sql<SqlBool>`child.status in (${sql.join(statuses)})`;
   const link = table === 'accounts' ? 'accountId' : 'dealId';
-  const moving: Moving = { [table]: (await chosen.select(rowCount).executeTakeFirstOrThrow()).count };
+  const moving: Moving = { [table]: await countRows(chosen) };
   if (table === 'accounts') {
     moving.deals = await along('deals', link, 'ownerId', sql`child."closedAt" is null`);
     moving.cases = await along('cases', link, 'ownerId', isIn(openCaseStatuses));

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { sumMinorUnits, type Reading } from '../database/reading';
+import { countRows, rowCount, sumMinorUnits, type Reading } from '../database/reading';
 import { isAtRisk } from '../deals/risk';
 import { roundMoney, sumAmounts } from '../money/amounts';
 import { targetsBetween } from '../targets/queries';
-import { dealUnits, rowCount, totalOf, weightOf } from './arithmetic';
+import { dealUnits, totalOf, weightOf } from './arithmetic';
 import { contactsByUser, pipelineOf } from './dashboard';
 import { peopleIn, rangeOf, type Lens } from './lens';
 import { openCases, openDeals, overdueTasks, untouchedLeads, wonDeals } from './sets';
@@ -13,22 +13,24 @@ export async function teamReview(reading: Reading, lens: Lens) {
   const { currency } = reading.org;
   const userIds = peopleIn(reading, lens.scope);
   const risky = isAtRisk(reading);
-  const open = await openDeals(reading, lens)
+  const openGroups = openDeals(reading, lens)
     .select(['ownerId', 'stageId', rowCount, dealUnits])
     .select([
       sql<number>`count(case when ${risky} then 1 end)`.as('riskyCount'),
       sumMinorUnits(sql`case when ${risky} then amount end`).as('riskyUnits'),
     ])
-    .groupBy(['ownerId', 'stageId'])
-    .execute();
+    .groupBy(['ownerId', 'stageId']);
+  const [open, won, contacts, targets] = await Promise.all([
+    openGroups.execute(),
+    wonDeals(reading, lens).select(['ownerId', rowCount, dealUnits]).groupBy('ownerId').execute(),
+    contactsByUser(reading, lens),
+    targetsBetween(reading, { userIds, ...rangeOf(reading, lens) }),
+  ]);
   const atRiskIn = (groups: typeof open) =>
     totalOf(
       reading,
       groups.map(({ riskyCount, riskyUnits }) => ({ count: riskyCount, units: riskyUnits })),
     );
-  const won = await wonDeals(reading, lens).select(['ownerId', rowCount, dealUnits]).groupBy('ownerId').execute();
-  const contacts = await contactsByUser(reading, lens);
-  const targets = await targetsBetween(reading, { userIds, ...rangeOf(reading, lens) });
   const people = [...reading.users.values()]
     .filter(({ id }) => userIds.includes(id))
     .flatMap(({ id, name, active, role }) => {
@@ -60,11 +62,9 @@ export async function teamReview(reading: Reading, lens: Lens) {
 export type Standing = Awaited<ReturnType<typeof teamReview>>['people'][number];
 
 export async function needsAttention(reading: Reading, lens: Lens) {
-  const leads = await untouchedLeads(reading, lens).select(rowCount).executeTakeFirstOrThrow();
-  const tasks = await overdueTasks(reading, lens).select(rowCount).executeTakeFirstOrThrow();
-  const cases = await openCases(reading, lens)
-    .where('priority', '=', 'urgent')
-    .select(rowCount)
-    .executeTakeFirstOrThrow();
-  return { untouchedLeads: leads.count, overdueTasks: tasks.count, urgentCases: cases.count };
+  return {
+    untouchedLeads: await countRows(untouchedLeads(reading, lens)),
+    overdueTasks: await countRows(overdueTasks(reading, lens)),
+    urgentCases: await countRows(openCases(reading, lens).where('priority', '=', 'urgent')),
+  };
 }

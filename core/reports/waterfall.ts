@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { sumMinorUnits, type Reading } from '../database/reading';
+import { rowCount, sumMinorUnits, type Reading } from '../database/reading';
 import { roundMoney } from '../money/amounts';
-import { dealUnits, rowCount, totalOf } from './arithmetic';
+import { dealUnits, totalOf } from './arithmetic';
 import { peopleIn, rangeOf, type Lens } from './lens';
 import { openDeals } from './sets';
 

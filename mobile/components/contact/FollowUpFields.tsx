@@ -1,4 +1,4 @@
-import { followUps } from '@sales-crm/core/contact/outcome';
+import { followUps } from '@sales-crm/core/contact/followUps';
 import { useWatch } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
 import { ChipsField } from '../common/fields/ChoiceFields';

@@ -1,5 +1,6 @@
 import { LINE_LIMIT } from '@sales-crm/core/changes/inputs';
-import { followUpTime, outcomeInput, outcomesOf, type Attempt } from '@sales-crm/core/contact/outcome';
+import { followUpTime } from '@sales-crm/core/contact/followUps';
+import { outcomeInput, outcomesOf, type Attempt } from '@sales-crm/core/contact/outcome';
 import { dotted, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { keepAttempt, logAttempt } from '../../store/contact';

@@ -1,5 +1,5 @@
 import { relatedTables, type RelatedType } from '@sales-crm/core/activities/schema';
-import { followUpTime } from '@sales-crm/core/contact/outcome';
+import { followUpTime } from '@sales-crm/core/contact/followUps';
 import { logEdits, logInput } from '@sales-crm/core/history/logging';
 import { recordName } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
