@@ -47,6 +47,8 @@ export async function buildApp(services: Services, { webRoot, logger = false }: 
     ...(certificate && { https: certificate }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     logger,
+    // Fastify's own refusal would lack the `code` and `reason` of every other error.
+    return503OnClosing: false,
     bodyLimit: REQUEST_BYTES_LIMIT,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (value) => ({ value: parseOrRefuse(schema, value) }));
