@@ -155,3 +155,28 @@ test('a second tab is told, and can take over', async ({ firm, phoneOf }) => {
   await second.sees('Orchard Supply', '1 waiting');
   await first.sees('Already open in another tab');
 });
+
+test('a reload waits for the last page’s worker to let go of the store', async ({ firm, phoneOf }) => {
+  const app = await phoneOf(firm.rep);
+  await app.goOffline();
+  await saveLead(app, 'Orchard Supply');
+  const holdFile = async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const { value: file } = await folder.values().next();
+    while (!(self.held = await file.createSyncAccessHandle().catch(() => null)));
+    postMessage('held');
+  };
+  const other = await app.page.context().newPage();
+  await other.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await other.goto(`${app.address}/blank`);
+  await app.page.goto('about:blank');
+  await other.evaluate((source) => {
+    self.lingering = new Worker(URL.createObjectURL(new Blob([source])));
+    return new Promise((resolve) => (self.lingering.onmessage = () => resolve(null)));
+  }, `(${holdFile})()`);
+  await app.open('leads');
+  await app.sees('Loading');
+  await app.page.waitForTimeout(1000);
+  await other.close();
+  await app.sees('Orchard Supply', '1 waiting');
+});
