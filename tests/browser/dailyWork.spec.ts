@@ -43,6 +43,25 @@ test('Today lists the day in time order, and a tick completes an item', async ({
   await app.sees('Was due 9:30 AM');
 });
 
+test('far west of her organisation, Today goes by the phone’s day and a date stays as typed', async ({
+  firm: { rep },
+  phoneOf,
+}) => {
+  const { id: accountId } = await rep.save('accounts', { name: 'Acme Tools' });
+  const deal = await rep.save('deals', { accountId, title: 'Line upgrade', expectedClose: '2040-03-01' });
+  for (const time of ['09:30', '10:30'])
+    await rep.save('activities', { type: 'task', title: 'Ring', dueAt: todayAt(time) });
+  const app = await phoneOf(undefined, { timezoneId: 'Pacific/Honolulu' });
+  await app.page.clock.install({ time: todayAt('02:00') });
+  await app.signIn(rep);
+  await app.sees('Good afternoon', '11:30 PM', /^Tomorrow 12:30/);
+  await app.open(`deals/${deal.id}`);
+  await app.sees(/closes Mar 1, 2040$/);
+  await app.tap('More actions');
+  await app.tap('Edit');
+  await expect(app.field('Expected close')).toHaveValue('2040-03-01');
+});
+
 test('a new admin is shown her next steps, and saves a lead in 3 taps', async ({ server, phoneOf }) => {
   const admin = await Client.register(server.address);
   const app = await phoneOf(admin);

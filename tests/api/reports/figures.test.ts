@@ -72,7 +72,10 @@ async function checkTeam({ reading, lens, expected, list }) {
     await list('atRisk', { count: atRisk }, { scope: userScope(id) });
   }
   await list('atRisk', review.atRisk);
-  await list('untouchedLeads', { count: (await needsAttention(reading, lens)).untouchedLeads });
+  const attention = await needsAttention(reading, lens);
+  expect(attention).toEqual(expected.attention);
+  for (const figure of ['untouchedLeads', 'overdueTasks']) await list(figure, { count: attention[figure] });
+  await list('openCases', { count: attention.urgentCases }, { part: 'urgent' });
 }
 
 async function checkForecast({ reading, lens, expected, list }) {

@@ -107,7 +107,7 @@ export async function play(firm, history, { timeZone, now }) {
   });
   const activities = history.activities.map((each) => ({ ...each, at: instantOf(each.time) }));
   for (const { owner: name, type, done, at } of activities)
-    send('activities', { userId: firm[name].id, type, done, title: type }, at);
+    send('activities', { userId: firm[name].id, type, done, title: type, dueAt: done ? null : iso(at) }, at);
   const leads = history.leads.map((each) => ({ ...each, at: instantOf(each.time) }));
   for (const { owner: name, converted, at } of leads) {
     const id = send('leads', { ownerId: firm[name].id, company: 'Kestrel Foods' }, at);

@@ -84,6 +84,11 @@ export function reckon(facts, { timeZone, now }, period, owners) {
       priority,
       count: facts.cases.filter((each) => isOurs(each) && each.priority === priority).length,
     })),
+    attention: {
+      untouchedLeads: facts.leads.filter((lead) => isOurs(lead) && !lead.converted).length,
+      overdueTasks: facts.activities.filter((activity) => isOurs(activity) && !activity.done).length,
+      urgentCases: facts.cases.filter((each) => isOurs(each) && each.priority === 'urgent').length,
+    },
     outlook,
     steps: {
       opening: total(opening.map(({ before }) => before)),

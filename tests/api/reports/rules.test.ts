@@ -7,10 +7,10 @@ import { listSlice } from '@sales-crm/core/reports/records';
 import { needsAttention } from '@sales-crm/core/reports/team';
 import { waterfall } from '@sales-crm/core/reports/waterfall';
 import { targetId } from '@sales-crm/core/targets/schema';
-import type { SessionAnswer } from '@sales-crm/core/team/credentials';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { Client, item, PASSWORD } from '../../../demo/client';
+import { item } from '../../../demo/client';
 import { sharedServer } from '../../support/sharedServer';
+import { signInAgain } from '../../support/signIn';
 import { storeOnServer } from '../../support/storeOnServer';
 
 const server = await sharedServer();
@@ -283,9 +283,7 @@ test('a notification waits an hour for the rest of a selection, and no longer', 
   await firm.manager.call('POST', '/outbox/batch', { items, more: true });
   const inboxAfter = async (minutes) => {
     server.setClock(Date.parse(NOW) + minutes * 60_000);
-    const { email } = firm.colleague.session.user;
-    const session = await firm.colleague.call<SessionAnswer>('POST', '/auth/login', { email, password: PASSWORD });
-    return inboxOf(new Client(server.address, session));
+    return inboxOf(await signInAgain(firm.colleague));
   };
   expect([await inboxAfter(59), await inboxAfter(62)]).toMatchObject([[], [{ body: 'Acme Tools' }]]);
 });
