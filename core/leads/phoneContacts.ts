@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { phoneSearchText } from '../text/phone';
-import { searchTerms, searchText } from '../text/search';
+import { phoneKey, phoneSearchText } from '../text/phone';
+import { emailKey, searchTerms, searchText } from '../text/search';
 import { leadInput } from './schema';
 
 /** An entry of the phone's address book. */
@@ -13,8 +13,13 @@ export interface PhoneContact {
   emails: string[];
 }
 
+/** Android names an entry that has no name after its company, number or e-mail. */
+const personOf = ({ name, company, phones, emails }: PhoneContact) =>
+  [company, ...phones, ...emails].includes(name) ? '' : name;
+
 export const searchableContacts = (contacts: PhoneContact[]) =>
   contacts
+    .map((contact) => ({ ...contact, name: personOf(contact) }))
     .filter(({ name, company }) => name || company)
     .map((contact) => ({
       ...contact,
@@ -29,13 +34,25 @@ export function matchingContacts<Contact extends { search: string }>(contacts: C
 
 /** A lead holds one number and one e-mail. Further ones, and any that a lead cannot hold, are kept in its notes. */
 export function leadFromContact({ name, company, jobTitle, phones, emails }: PhoneContact) {
-  const fits = (field: 'phone' | 'email' | 'jobTitle') => (value: string) =>
+  const fits = (field: 'contactName' | 'phone' | 'email' | 'jobTitle') => (value: string) =>
     leadInput.shape[field].safeParse(value).success;
   const phone = phones.find(fits('phone')) ?? null;
   const email = emails.find(fits('email')) ?? null;
   const title = [jobTitle].find(fits('jobTitle')) ?? null;
-  const rest = [...phones, ...emails, jobTitle].filter((value) => ![phone, email, title].includes(value));
-  return { company, contactName: name, jobTitle: title, phone, email, notes: rest.join('\n') };
+  const contactName = [name].find(fits('contactName')) ?? '';
+  const held = ['', contactName, phone, email, title];
+  const rest = [name, ...phones, ...emails, jobTitle].filter((value) => !held.includes(value));
+  return { company, contactName, jobTitle: title, phone, email, notes: rest.join('\n') };
+}
+
+const keysOf = ({ phones, emails }: PhoneContact) => [...phones.map(phoneKey), ...emails.map(emailKey)].filter(Boolean);
+
+/** The ids of those that share a number or an e-mail with an earlier one, as one person in two accounts does. */
+export function pickedTwice(contacts: PhoneContact[]) {
+  const keys = contacts.map(keysOf);
+  const isRepeat = (index: number) =>
+    keys.slice(0, index).some((earlier) => earlier.some((key) => keys[index]?.includes(key)));
+  return contacts.filter((_, index) => isRepeat(index)).map(({ id }) => id);
 }
 
 export const importInput = z.object({ source: leadInput.shape.source, leads: z.array(leadInput) });

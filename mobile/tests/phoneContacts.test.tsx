@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
+import { Button } from '../components/common/Button';
 import { PhoneContactsScreen } from '../components/leads/PhoneContactsScreen';
 import { save } from '../store/edits';
 import { openWorkspace, renderScreen } from './support/workspace';
@@ -75,4 +76,35 @@ test('picked contacts show their duplicates, need a company, and lose no detail'
     email: null,
     notes: '0711 99\njo at home',
   });
+});
+
+test('someone picked twice is pointed out, and going back keeps the picks and the typed company', async () => {
+  (await openWorkspace()).api.request.mockRejectedValue(new Error('No signal'));
+  native.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  const entry = (id, fullName, company, number) => ({ id, fullName, company, phones: [{ number }], emails: [] });
+  native.Contact.getAllDetails.mockResolvedValue([
+    entry('1', 'Ann Lee', null, '0113 496 0100'),
+    entry('2', 'Annie', null, '+44 113 496 0100'),
+    // Android's names for entries that have none.
+    entry('3', 'Berg AB', 'Berg AB', '08 123 456'),
+    entry('4', '020 7946 0000', null, '020 7946 0000'),
+  ]);
+  const Opener = ({ navigation, route }) =>
+    route.params ? <PhoneContactsScreen /> : <Button label="Open" onPress={() => navigation.push('Shown', {})} />;
+  renderScreen(Opener);
+  fireEvent.press(screen.getByText('Open'));
+  for (const name of ['Ann Lee', 'Annie', 'Berg AB']) fireEvent.press(await find(name));
+  expect(screen.queryByText(/7946/)).toBeNull();
+  expect(screen.getByText('08 123 456')).toBeOnTheScreen();
+  fireEvent.press(await find('Review 3 contacts'));
+
+  await find('2 need a company');
+  expect(screen.getAllByText('Same number or e-mail as a contact above')).toHaveLength(1);
+  fireEvent.press(screen.getByLabelText('Leave out Annie'));
+  await find('1 needs a company');
+  expect(screen.queryByText('Same number or e-mail as a contact above')).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Company of Ann Lee'), 'Quay Marine');
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await find('Review 2 contacts'));
+  expect(await screen.findByLabelText('Company of Ann Lee')).toHaveDisplayValue('Quay Marine');
 });

@@ -16,7 +16,7 @@ import { SearchBox } from '../common/SearchBox';
 import { Text } from '../common/Text';
 import { ListSkeleton } from '../skeletons/ListSkeleton';
 import { PhoneContactsReview } from './PhoneContactsReview';
-import { SelectMark, toggled } from './SelectMark';
+import { SelectMark } from './SelectMark';
 
 function ManualEntry() {
   const navigation = useNavigation();
@@ -29,45 +29,66 @@ function ManualEntry() {
   );
 }
 
+function ContactRow({ contact, isPicked, onPress }: { contact: PhoneContact; isPicked: boolean; onPress(): void }) {
+  const { name, company, phones, emails } = contact;
+  return (
+    <RowCard
+      title={name || company}
+      // A number is not broken across lines.
+      subtitle={dotted(name && company, phones[0]?.replaceAll(' ', '\u00a0') ?? emails[0])}
+      selected={isPicked}
+      action={<SelectMark label={name || company} checked={isPicked} onPress={onPress} />}
+      onPress={onPress}
+    />
+  );
+}
+
 function ContactPicker({ contacts, onShareMore }: { contacts: PhoneContact[]; onShareMore?: () => unknown }) {
   const [search, setSearch] = useState('');
-  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  // Whole contacts, so that a company typed in the review outlasts coming back here.
+  const [picked, setPicked] = useState<PhoneContact[]>([]);
   const [isReviewing, setReviewing] = useState(false);
   const all = useMemo(() => searchableContacts(contacts), [contacts]);
   const rows = useMemo(() => matchingContacts(all, search), [all, search]);
-  const toggle = (id: string) => setPickedIds((ids) => toggled(ids, id));
-  if (isReviewing) {
-    const picked = all.filter(({ id }) => pickedIds.includes(id));
+  const isPicked = ({ id }: PhoneContact) => picked.some((each) => each.id === id);
+  const toggle = (contact: PhoneContact) =>
+    setPicked(isPicked(contact) ? picked.filter(({ id }) => id !== contact.id) : [...picked, contact]);
+  if (isReviewing)
     return (
-      <PhoneContactsReview contacts={picked} onEmptied={() => (setPickedIds([]), setSearch(''), setReviewing(false))} />
+      <PhoneContactsReview contacts={picked} onBack={(kept) => (setPicked(kept), setSearch(''), setReviewing(false))} />
     );
-  }
-  const count = pickedIds.length;
+  const count = picked.length;
   return (
     <Page
       title={t('leads.phoneContacts.title')}
       scrolls={false}
       footer={
-        <Button
-          label={t('leads.phoneContacts.next', { count })}
-          disabled={count === 0}
-          onPress={() => setReviewing(true)}
-        />
+        all.length > 0 && (
+          <Button
+            label={t('leads.phoneContacts.next', { count })}
+            disabled={count === 0}
+            onPress={() => setReviewing(true)}
+          />
+        )
       }
     >
-      <View className="gap-2 px-4 pb-2">
-        <SearchBox hint={t('leads.searchHint')} onSearch={setSearch} />
-        {onShareMore && (
-          <View className="flex-row items-center">
-            <Text size="small" tone="quiet" className="flex-1">
-              {t('leads.phoneContacts.limited')}
-            </Text>
-            <Button label={t('leads.phoneContacts.settings')} kind="link" onPress={onShareMore} />
-          </View>
-        )}
-      </View>
+      {all.length > 0 && (
+        <View className="px-4 pb-2">
+          <SearchBox hint={t('leads.searchHint')} onSearch={setSearch} />
+        </View>
+      )}
       <PagedList
         list={{ rows }}
+        header={
+          onShareMore && (
+            <View className="flex-row items-center px-4 pb-2">
+              <Text size="small" tone="quiet" className="flex-1">
+                {t('leads.phoneContacts.limited')}
+              </Text>
+              <Button label={t('leads.phoneContacts.settings')} kind="link" onPress={onShareMore} />
+            </View>
+          )
+        }
         empty={
           search ? (
             <NoMatches />
@@ -77,14 +98,8 @@ function ContactPicker({ contacts, onShareMore }: { contacts: PhoneContact[]; on
             </EmptyState>
           )
         }
-        renderRow={({ id, name, company, phones, emails }) => (
-          <RowCard
-            title={name || company}
-            subtitle={dotted(name && company, phones[0] ?? emails[0])}
-            selected={pickedIds.includes(id)}
-            action={<SelectMark label={name || company} checked={pickedIds.includes(id)} onPress={() => toggle(id)} />}
-            onPress={() => toggle(id)}
-          />
+        renderRow={(contact) => (
+          <ContactRow contact={contact} isPicked={isPicked(contact)} onPress={() => toggle(contact)} />
         )}
       />
     </Page>
