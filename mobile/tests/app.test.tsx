@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { Change } from '@sales-crm/core/changes/Change';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../app/App';
 // Compiled now, so that no test waits for it.
 import '../app/screens';
 import { save, syncNow } from '../store/edits';
 import { signIn, signOut } from '../store/session';
 import { reduxStore } from '../store/store';
+import { showDone } from '../store/toasts';
 import { currentWorkspace } from '../store/workspace';
 import './support/workspace';
 
@@ -96,4 +98,14 @@ test.each([
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
   await screen.findByText(/cannot be reached/);
   expect(requests.mock.lastCall[0]).toMatchObject({ url: '/auth/register', data: { timeZone: sent } });
+});
+
+test('a screen reader is told of a form’s error and of a toast', async () => {
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText('Server address'), ADDRESS);
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'rep@firm.example');
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Password required'));
+  act(() => showDone('Lead saved'));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Lead saved');
 });

@@ -9,7 +9,7 @@ import { Text } from '../components/common/Text';
 import { sharePdf } from '../device/pdf';
 import { pickPicture } from '../device/picture';
 import { offerCsv, pickSpreadsheet } from '../device/spreadsheets';
-import { rootController } from './support/Modal';
+import { presenting } from './support/Modal';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -60,12 +60,12 @@ test('a question follows a sheet', async () => {
 
 test('a sheet that iOS refused while something else was up shows once that has gone', async () => {
   render(<DialogHost />);
-  await waitFor(() => expect(rootController.isPresenting).toBe(false));
-  rootController.isPresenting = true;
+  await waitFor(() => expect(presenting.has('root')).toBe(false));
+  presenting.add('root');
   await act(async () => void confirm({ title: 'Sure?', confirmLabel: 'Yes' }));
   await act(() => new Promise((resolve) => setTimeout(resolve, 200)));
   expect(screen.queryByText('Yes') === null).toBe(Platform.OS === 'ios');
-  rootController.isPresenting = false;
+  presenting.delete('root');
   expect(await screen.findByText('Yes')).toBeOnTheScreen();
 });
 
@@ -77,7 +77,7 @@ test.each([
 ])('the system’s window for %s opens from a sheet', async (_, present, open) => {
   const opened = jest.fn();
   present.mockImplementation(async () => {
-    opened(Platform.OS === 'ios' && rootController.isPresenting ? 'refused' : 'shown');
+    opened(Platform.OS === 'ios' && presenting.has('root') ? 'refused' : 'shown');
     return { assets: null };
   });
   await chooseFromSheet(open);

@@ -32,7 +32,7 @@ export function SearchBox({
         clearButtonMode="while-editing"
         enterKeyHint="search"
         maxLength={200}
-        className="min-h-12 min-w-0 flex-1 rounded-full pl-5 font-regular text-sm text-ink web:text-ellipsis web:outline-none"
+        className="min-h-12 min-w-0 flex-1 rounded-full pl-5 font-regular text-[14px] text-ink web:leading-5 web:text-ellipsis web:outline-none"
       />
       <Icon name="search" />
     </View>

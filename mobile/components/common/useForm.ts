@@ -9,9 +9,17 @@ import {
   type Path,
   type Resolver,
 } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 import { newId, save } from '../../store/edits';
 import { reasonOf } from '../../store/toasts';
+
+/** A phone's screen reader says nothing of an error that appears. Errors nest as the form's values do. */
+function announceFirst(errors: object) {
+  const { message } = errors as { message?: unknown };
+  if (typeof message === 'string') AccessibilityInfo.announceForAccessibility(message);
+  else announceFirst(Object.values(errors).find(Boolean) ?? { message: '' });
+}
 
 /** A form checked by a core schema. Its fields find it through `FormProvider`, which `FormPage` supplies. */
 export function useForm<Input extends FieldValues, Output>(schema: z.ZodType<Output, Input>, defaults: Partial<Input>) {
@@ -28,8 +36,9 @@ export function useForm<Input extends FieldValues, Output>(schema: z.ZodType<Out
         const named = (error instanceof Refusal && error.field) || '';
         const field = named.replace(/^custom\..*/, 'custom') in form.getValues() ? named : 'root';
         form.setError(field as Path<Input>, { message: reasonOf(error) });
+        AccessibilityInfo.announceForAccessibility(reasonOf(error));
       }
-    })();
+    }, announceFirst)();
   return { form, submit };
 }
 

@@ -117,7 +117,7 @@ export function ForecastView() {
     <>
       <LensChips />
       {answer ? (
-        <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-6 pt-1">
           <OutlookCard title={t(`reports.current.${answer.total.lens.period}`)} outlook={answer.total} isHeadline />
           <MonthChart months={answer.months} scope={lens.scope} />
           <ReviewLinks />

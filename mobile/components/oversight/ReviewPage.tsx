@@ -8,6 +8,12 @@ import { LensChips } from './LensChips';
 export const ReviewPage = ({ title, children }: { title: string; children: ReactNode }) => (
   <Page title={title} scrolls={false}>
     <LensChips />
-    {children ? <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">{children}</ScrollView> : <ListSkeleton />}
+    {children ? (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-6 pt-1">
+        {children}
+      </ScrollView>
+    ) : (
+      <ListSkeleton />
+    )}
   </Page>
 );

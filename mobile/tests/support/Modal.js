@@ -1,10 +1,9 @@
-const { createContext, createElement, useContext, useLayoutEffect, useState } = require('react');
+const { createContext, createElement, useContext, useId, useLayoutEffect, useState } = require('react');
 const { Platform } = require('react-native');
 
-/** What one view controller has presented, from when it is asked until its dismissal has ended. */
-const newController = () => ({ isPresenting: false });
-const rootController = newController();
-const Controller = createContext(rootController);
+/** The view controllers that present something, each from when it is asked until the dismissal has ended. */
+const presenting = new Set();
+const Controller = createContext('root');
 
 /**
  * Follows RCTModalHostViewComponentView: a modal asks its controller once, as it mounts, and UIKit ignores that while
@@ -12,16 +11,16 @@ const Controller = createContext(rootController);
  */
 function Modal({ children, onShow, ...props }) {
   const presenter = useContext(Controller);
-  const [own] = useState(newController);
+  const own = useId();
   const [isPresented, setPresented] = useState(false);
   useLayoutEffect(() => {
-    if (Platform.OS === 'ios' && presenter.isPresenting) return;
-    presenter.isPresenting = true;
+    if (Platform.OS === 'ios' && presenting.has(presenter)) return;
+    presenting.add(presenter);
     setPresented(true);
-    return () => void setTimeout(() => (presenter.isPresenting = false), 0);
+    return () => void setTimeout(() => presenting.delete(presenter), 0);
   }, [presenter]);
   useLayoutEffect(() => void (isPresented && onShow?.()), [isPresented, onShow]);
   return isPresented ? createElement('Modal', props, createElement(Controller, { value: own }, children)) : null;
 }
 
-module.exports = { __esModule: true, default: Modal, rootController };
+module.exports = { __esModule: true, default: Modal, presenting };

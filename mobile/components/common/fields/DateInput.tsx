@@ -43,15 +43,15 @@ export function DateInput({ label, value, withTime, onChange }: DateInputProps) 
       mode: 'date',
       onValueChange: (_, date) => (withTime ? askTime(date) : choose(date)),
     });
+  const shown = value ? (withTime ? formatDayAndTime : formatDate)(value) : t('common.choose');
   return (
     <Tap
       aria-label={label}
+      aria-valuetext={shown}
       onPress={Platform.OS === 'ios' ? () => choose(current) : askDate}
       className="min-h-11 flex-1 justify-center"
     >
-      <Text tone={value ? 'ink' : 'quiet'}>
-        {value ? (withTime ? formatDayAndTime : formatDate)(value) : t('common.choose')}
-      </Text>
+      <Text tone={value ? 'ink' : 'quiet'}>{shown}</Text>
     </Tap>
   );
 }

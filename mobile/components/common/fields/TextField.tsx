@@ -34,7 +34,8 @@ export function TextBox({ label, required, hint, error, kind = 'text', ...props 
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.quiet}
           secureTextEntry={kind === 'password' && !isRevealed}
-          className={`min-w-0 flex-1 rounded-3xl px-4 py-3 font-regular text-base text-ink web:outline-brand ${kind === 'notes' ? 'min-h-24' : ''}`}
+          // With a line height, iOS sets the text of a one-line input low and clips it.
+          className={`min-w-0 flex-1 rounded-3xl px-4 py-3 font-regular text-[16px] text-ink web:leading-6 web:outline-brand ${kind === 'notes' ? 'min-h-24' : ''}`}
           {...KINDS[kind]}
           {...props}
         />

@@ -49,7 +49,7 @@ export function InfoTab({ account, header, isOwn }: TabProps) {
   const billing = { billingAddress, taxNumber, taxExempt: account.taxExempt ? t('common.yes') : null, paymentTerms };
   const url = websiteUrl(website);
   return (
-    <ScrollView contentContainerClassName="pb-6 pt-1">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-6 pt-1">
       {header}
       <View className="gap-2 px-4 pt-2">
         {isOwn && (
