@@ -98,12 +98,16 @@ describe('who sees what', () => {
     const { manager, rep, colleague, account, draft } = await openShop(await server.firm());
     const accountId = account.id;
     await rep.save('contacts', { accountId, name: 'Buyer' });
-    await rep.save('accounts', { phone: '1' }, accountId);
-    await rep.save('deals', { accountId, title: 'Not hers' });
-    await rep.save('cases', { accountId, subject: 'Not hers' });
-    await rep.save('activities', { type: 'note', title: 'Not hers', ...on('account', account) });
-    await draft();
+    async function addWork(text) {
+      await rep.save('accounts', { industry: text }, accountId);
+      await rep.save('deals', { accountId, title: text });
+      await rep.save('cases', { accountId, subject: text });
+      await rep.save('activities', { type: 'note', title: text, ...on('account', account) });
+      await draft();
+    }
+    await addWork('Before');
     const deal = await manager.save('deals', { accountId, title: 'Hers', ownerId: colleague.id });
+    await addWork('After');
     const { rows, since } = await colleague.sync();
     expect(rows).toMatchObject({
       accounts: [{ id: accountId }],

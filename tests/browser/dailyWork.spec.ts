@@ -54,7 +54,7 @@ test('far west of her organisation, Today goes by the phone’s day and a date s
   const app = await phoneOf(undefined, { timezoneId: 'Pacific/Honolulu' });
   await app.page.clock.install({ time: todayAt('02:00') });
   await app.signIn(rep);
-  await app.sees('Good afternoon', '11:30 PM', /^Tomorrow 12:30/);
+  await app.sees('Good afternoon', '11:30 PM', 'Tomorrow', '12:30 AM');
   await app.open(`deals/${deal.id}`);
   await app.sees(/closes Mar 1, 2040$/);
   await app.tap('More actions');
