@@ -36,5 +36,5 @@ export function followUpEdits(
 ) {
   if (followUp === 'none') return [];
   const dueAt = followUp === 'pick' ? pickedAt : followUpTime(followUp, now);
-  return [activityEdit(derivedId(activityId, 'followUp'), { ...task, type: 'task', dueAt, remindMin: 0 })];
+  return [activityEdit(derivedId(activityId, 'followUp'), { type: 'task', ...task, dueAt, remindMin: 0 })];
 }

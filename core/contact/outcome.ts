@@ -48,5 +48,7 @@ export function outcomeEdits(
           activityEdit(id, { ...filed, ...happened, type, title: titles.logged, notes }),
           ...(finished ? [activityEdit(finished.id, { done: true })] : []),
         ];
-  return [...edits, ...followUpEdits(id, followUp, { ...filed, title: titles.followUp }, now)];
+  // A call is followed by a call, which Today offers to dial.
+  const next = { ...filed, type: channel === 'call' ? 'call' : 'task', title: titles.followUp } as const;
+  return [...edits, ...followUpEdits(id, followUp, next, now)];
 }

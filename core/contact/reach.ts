@@ -138,6 +138,21 @@ export async function findReach(reading: Reading, { table, id }: ContactSubject)
   }
 }
 
+/** The user's earliest open call on a record that is due by `until`. A call made from the record settles it. */
+export const findDueCall = ({ db, user }: Reading, { relatedId }: Link, until: string) =>
+  db
+    .selectFrom('activities')
+    .select(['id', 'title', 'type', 'notes', 'contactId'])
+    .where('relatedId', '=', relatedId)
+    .where('userId', '=', user.id)
+    .where('type', '=', 'call')
+    .where('done', '=', 0)
+    .where('deletedAt', 'is', null)
+    .where('dueAt', '<=', until)
+    .orderBy('dueAt')
+    .limit(1)
+    .executeTakeFirst();
+
 /** The numbers or addresses that suit a channel, whether or not they may be used. */
 export const recipientsFor = ({ recipients }: Reach, channel: Channel) =>
   recipients.filter(({ kind }) => (kind === 'email') === (channel === 'email'));

@@ -109,9 +109,11 @@ export async function convertLead(change: Change, lead: Lead, conversion: Conver
     await createDeal(change, dealId, { title: lead.company, ...deal, accountId, contactId, custom }, ownerId);
   }
   const link = { relatedType: 'account', relatedId: accountId, accountId } as const;
+  // What was planned becomes the new deal's next step, and shows on the customer all the same.
+  const plannedLink = dealId ? ({ relatedType: 'deal', relatedId: dealId, accountId } as const) : link;
   for (const activity of await change.where('activities', 'relatedId', lead.id)) {
-    await change.update('activities', activity, { ...link, contactId });
+    await change.update('activities', activity, { ...(activity.done ? link : plannedLink), contactId });
   }
-  await refreshFollowUp(change, link);
+  await refreshFollowUp(change, plannedLink);
   await change.update('leads', lead, { status: 'converted', convertedAccountId: accountId, nextStepAt: null });
 }

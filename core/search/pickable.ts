@@ -9,7 +9,7 @@ export type PickableTable = keyof typeof NAME_COLUMNS;
 
 export const recordName = (table: PickableTable, row: AnyRow) => row[NAME_COLUMNS[table]] as string;
 
-/** The team's records of one table, by name, for a form to link to. */
+/** The team's records of one table, by name, for a form to link to. A converted lead is picked as its customer. */
 export function listPickable(
   reading: Reading,
   { table, search }: { table: PickableTable; search: string },
@@ -20,6 +20,7 @@ export function listPickable(
     .select([sql.ref<string>('id').as('id'), sql.ref<string>(NAME_COLUMNS[table]).as('name')])
     .where('orgId', '=', reading.org.id)
     .where('deletedAt', 'is', null)
+    .$if(table === 'leads', (query) => query.where('status', '!=', 'converted'))
     .where(inTeam(reading, 'ownerId'))
     .where(matchesSearch('search', search))
     .orderBy(table === 'leads' || table === 'accounts' ? 'nameKey' : 'search')

@@ -24,6 +24,10 @@ export async function markRead(ids: string[]) {
   currentWorkspace().loop.nudge();
 }
 
+/** Acting on a record answers the messages about it. */
+export const markReadAbout = (recordId: string) =>
+  inbox.update((entries) => entries.map((entry) => (entry.data.id === recordId ? { ...entry, isRead: true } : entry)));
+
 async function poll(deliver: (message: Push) => unknown) {
   const workspace = currentWorkspace();
   const { notifications } = await workspace.api.request<{ notifications: Push[] }>({ url: '/notifications' });

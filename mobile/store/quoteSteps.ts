@@ -5,6 +5,7 @@ import { requestFor, type Step } from '@sales-crm/core/quotes/lifeCycle';
 import { dateIn } from '@sales-crm/core/time/calendar';
 import { t } from '../i18n/i18n';
 import { save } from './edits';
+import { markReadAbout } from './inbox';
 import { readOnce } from './readOnce';
 import { currentWorkspace } from './workspace';
 
@@ -21,7 +22,9 @@ export async function readQuote(id: string) {
 export const readDocument = (quote: Row<'quotes'>) => readOnce((reading) => documentOf(reading, quote));
 
 /** Takes a step on a quote as the user sees it now. Returns the id of the quote that results. */
-export function takeStep(quote: Row<'quotes'>, step: Exclude<Step, 'delete'>, reason?: string | null) {
+export async function takeStep(quote: Row<'quotes'>, step: Exclude<Step, 'delete'>, reason?: string | null) {
   const { id, payload } = requestFor(quote, step, reason);
-  return save('quotes', payload, id);
+  await save('quotes', payload, id);
+  await markReadAbout(quote.id);
+  return id;
 }

@@ -1,6 +1,7 @@
 import type { invitation, Invite, IssuedCode, passwordChange } from '@sales-crm/core/team/credentials';
 import { useCallback, useEffect, useState } from 'react';
 import type { z } from 'zod';
+import { useViewer } from './hooks';
 import { reasonOf } from './toasts';
 import { currentWorkspace } from './workspace';
 
@@ -29,6 +30,8 @@ export function useInvites() {
         .then(setState, (error: unknown) => setState({ invites: [], problem: reasonOf(error) })),
     [],
   );
-  useEffect(() => void reload(), [reload]);
+  // Each newcomer has used one up.
+  const headcount = useViewer().users.size;
+  useEffect(() => void reload(), [reload, headcount]);
   return { ...state, reload };
 }

@@ -152,16 +152,18 @@ describe('conversion', () => {
     const lead = await rep.save('leads', { company: 'Acme', doNotContact: true });
     await rep.save('activities', { type: 'call', title: 'Call', ...on(lead) });
     const task = await rep.save('activities', { type: 'task', title: 'Task', dueAt: daysAgo(-1), ...on(lead) });
-    const { convertedAccountId } = await rep.save('leads', converting({ dealId: randomUUID() }), lead.id);
+    const dealId = randomUUID();
+    const { convertedAccountId } = await rep.save('leads', converting({ dealId }), lead.id);
     expect(await rep.all('accounts')).toMatchObject([{ name: 'Acme', nextStepAt: task.dueAt, doNotContact: true }]);
     expect(await rep.all('contacts')).toMatchObject([{ name: 'Acme', doNotContact: true }]);
     const first = (await rep.all('stages')).find(({ order }) => order === 0);
     expect(await rep.all('deals')).toMatchObject([
-      { title: 'Acme', amount: '0.00', stageId: first.id, expectedClose: dateInDays(30) },
+      { title: 'Acme', amount: '0.00', stageId: first.id, expectedClose: dateInDays(30), nextStepAt: task.dueAt },
     ]);
-    expect((await rep.all('activities')).map(({ relatedId }) => relatedId)).toEqual([
-      convertedAccountId,
-      convertedAccountId,
+    const filed = (await rep.all('activities')).map(({ type, relatedId, accountId }) => [type, relatedId, accountId]);
+    expect(filed.sort()).toEqual([
+      ['call', convertedAccountId, convertedAccountId],
+      ['task', dealId, convertedAccountId],
     ]);
     await expect(rep.save('leads', { status: 'new' }, lead.id)).rejects.toThrow('already converted');
     await expect(rep.save('leads', { company: 'Other' }, lead.id)).rejects.toThrow('already converted');

@@ -24,10 +24,10 @@ test('a call, its outcome and a follow-up take four taps from the list', async (
   expect(app.taps).toBe(4);
   expect(await links()).toEqual(['tel:+497111234567']);
   await app.goOnline();
-  const activities = (await rep.all('activities')).sort((a, b) => a.type.localeCompare(b.type));
+  const activities = (await rep.all('activities')).sort((a, b) => a.title.localeCompare(b.title));
   expect(activities).toMatchObject([
     { type: 'call', outcome: 'reached', done: true, title: 'Call to Ann Lee' },
-    { type: 'task', done: false, title: 'Follow up with Ann Lee', dueAt: `${daysAgo(-1).slice(0, 10)}T09:00:00.000Z` },
+    { type: 'call', done: false, title: 'Follow up with Ann Lee', dueAt: `${daysAgo(-1).slice(0, 10)}T09:00:00.000Z` },
   ]);
 });
 

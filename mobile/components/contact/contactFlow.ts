@@ -73,9 +73,11 @@ async function handOver(url: string, attempt: Attempt) {
 }
 
 export async function startContact(subject: ContactSubject, channel: Channel) {
-  const { reach, templates, viewer } = await requireReach(subject);
-  const { company, link, task } = reach;
+  const { reach, dueCall, templates, viewer } = await requireReach(subject);
+  const { company, link } = reach;
   await chooseRecipient(reach, channel, t(`contact.whom.${channel}`), ({ address, person, contactId }) => {
+    const isDueCall = channel === 'call' && [null, contactId].includes(dueCall?.contactId ?? null);
+    const task = reach.task ?? (isDueCall ? dueCall : undefined);
     function send(subjectLine = '', body = '') {
       const fill = (text: string) => fillTemplate(text, viewer, { person, company });
       const message = fill(body);

@@ -10,6 +10,7 @@ import { useOwnedFilters } from '../common/OwnerChip';
 import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
+import { ImportLink } from '../transfer/ImportLink';
 import { CustomerChips, defaultCustomerView } from './CustomerChips';
 import { CustomerRow } from './CustomerRow';
 
@@ -36,6 +37,7 @@ export function CustomerListScreen() {
           ) : (
             <EmptyState icon="briefcase" title={t('customers.empty')} hint={t('customers.emptyHint')}>
               <Button label={t('customers.add')} onPress={add} />
+              <ImportLink />
             </EmptyState>
           )
         }

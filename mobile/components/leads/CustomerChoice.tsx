@@ -1,7 +1,8 @@
 import type { Row } from '@sales-crm/core/database/tables';
 import { findDuplicates } from '@sales-crm/core/leads/duplicates';
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { nameKey } from '@sales-crm/core/text/search';
+import { useEffect, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { t } from '../../i18n/i18n';
 import { useQuery, useRecord, useViewer } from '../../store/hooks';
 import { Button } from '../common/Button';
@@ -23,6 +24,12 @@ export function CustomerChoice({ lead: { company, email, phone } }: { lead: Row<
       name,
       why: t('leads.convert.sameAs', { what: t(`leads.duplicates.on.${on}`) }),
     }));
+  const { resetField } = useFormContext();
+  const namesakeId = suggested.find(({ name }) => nameKey(name) === nameKey(company))?.id;
+  // Otherwise a quick tap on Convert makes a second customer of the same name.
+  useEffect(() => {
+    if (namesakeId) resetField('joinedId', { defaultValue: namesakeId });
+  }, [namesakeId, resetField]);
   const picked = joined && !suggested.some(({ id }) => id === joined.id) ? [joined] : [];
   const choices = [
     ...suggested,

@@ -11,6 +11,7 @@ import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
 import { useNow } from '../tasks/useNow';
+import { ImportLink } from '../transfer/ImportLink';
 import { LeadFilters, type Filters } from './LeadFilters';
 import { LeadRow } from './LeadRow';
 import { SelectionBar } from './SelectionBar';
@@ -31,6 +32,7 @@ function NoLeads({ onClear }: { onClear: (() => void) | undefined }) {
     <EmptyState icon="user-plus" title={t('leads.empty')}>
       <Button label={t('leads.add')} onPress={() => navigation.navigate('LeadForm')} />
       <Button label={t('leads.phoneContacts.title')} kind="link" onPress={() => navigation.navigate('PhoneContacts')} />
+      <ImportLink />
     </EmptyState>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { teamReview } from '@sales-crm/core/reports/team';
 import { View } from 'react-native';
 import { t } from '../../i18n/i18n';
-import { useQuery } from '../../store/hooks';
+import { useQuery, useViewer } from '../../store/hooks';
 import { usePresence } from '../../store/presence';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -20,8 +20,15 @@ export function TeamView() {
   const [lens] = useLens();
   const review = useQuery(teamReview, lens);
   const presence = usePresence();
+  const invitation = (
+    <EmptyState icon="users" title={t('oversight.team.empty')} hint={t('oversight.team.emptyHint')}>
+      <Button label={t('oversight.team.invite')} onPress={() => navigation.navigate('Team')} />
+    </EmptyState>
+  );
+  const isAlone = useViewer().team.size === 1;
   const header = review && (
     <View className="gap-3 px-4 pb-1">
+      {isAlone && invitation}
       <ApprovalsCallout scope={lens.scope} />
       <TargetBar lens={lens} won={review.won} target={review.target} />
       <StageBars lens={lens} pipeline={review.pipeline} />
@@ -47,11 +54,7 @@ export function TeamView() {
         renderRow={(person) => (
           <StandingCard person={person} period={lens.period} lastSyncAt={presence[person.id]?.lastSyncAt} />
         )}
-        empty={
-          <EmptyState icon="users" title={t('oversight.team.empty')} hint={t('oversight.team.emptyHint')}>
-            <Button label={t('oversight.team.invite')} onPress={() => navigation.navigate('Team')} />
-          </EmptyState>
-        }
+        empty={invitation}
       />
     </>
   );

@@ -15,6 +15,7 @@ import { PagedList } from '../common/PagedList';
 import { Pill } from '../common/Pill';
 import { SearchBox } from '../common/SearchBox';
 import { Text } from '../common/Text';
+import { ImportLink } from '../transfer/ImportLink';
 
 const activeOptions = [
   all,
@@ -46,6 +47,7 @@ export function ProductListScreen() {
           ) : (
             <EmptyState icon="package" title={t('products.empty')} hint={t('products.emptyHint')}>
               <Button label={t('products.add')} onPress={add} />
+              <ImportLink />
             </EmptyState>
           )
         }

@@ -7,7 +7,7 @@ import { useViewer } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { ChipsField } from '../common/fields/ChoiceFields';
 import { FieldFrame } from '../common/fields/FieldFrame';
-import { TextField } from '../common/fields/TextField';
+import { DecimalField, TextField } from '../common/fields/TextField';
 import { FormPage } from '../common/FormPage';
 import { useGoBack } from '../common/Page';
 import { Text } from '../common/Text';
@@ -19,6 +19,7 @@ const profileInput = organisationInput.pick({
   phone: true,
   email: true,
   taxNumber: true,
+  taxRatePct: true,
   logo: true,
   quoteTerms: true,
   paperSize: true,
@@ -67,6 +68,7 @@ export function CompanyProfileScreen() {
       <TextField name="phone" label={t('quotes.profile.phone')} kind="phone" />
       <TextField name="email" label={t('quotes.profile.email')} kind="email" />
       <TextField name="taxNumber" label={t('quotes.profile.taxNumber')} kind="code" />
+      <DecimalField name="taxRatePct" label={t('settings.taxRate')} />
       <TextField
         name="quoteTerms"
         label={t('quotes.profile.terms')}

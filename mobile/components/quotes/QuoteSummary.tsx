@@ -24,7 +24,6 @@ import { WinDealSheet } from './WinDealSheet';
 
 /** The steps that get a button at the foot, the likeliest first. The rest are in the menu. */
 const PROMINENT: Step[] = ['accept', 'order', 'revise', 'recall'];
-const CONTACT_LABELS: string[] = [t('contact.actions.call'), t('contact.actions.email')];
 const ICONS = {
   recall: 'corner-up-left',
   decline: 'thumbs-down',
@@ -103,7 +102,7 @@ export function QuoteSummary({ quote, steps }: { quote: Row<'quotes'>; steps: St
       <ActionTray
         actions={[
           { label: t('quotes.pdf'), icon: 'file-text', onPress: () => menu.share(quote) },
-          ...contact.actions.filter(({ label }) => CONTACT_LABELS.includes(label)),
+          ...contact.actions.filter(({ label }) => label !== t('contact.actions.directions')),
           {
             label: t('quotes.customer'),
             icon: 'briefcase',

@@ -1,7 +1,8 @@
+import { namesIn } from '@sales-crm/core/sync/namesIn';
 import { View } from 'react-native';
 import { dotted, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { useRecord, useViewer } from '../../store/hooks';
+import { useQuery, useRecord, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
 import { discardUnsent, retryUnsent, type Unsent } from '../../store/unsent';
 import { Button } from '../common/Button';
@@ -9,7 +10,7 @@ import { Card } from '../common/Card';
 import { confirm } from '../common/Dialog';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
-import { titleOf, valuesOf } from './describe';
+import { idsIn, titleOf, valuesOf } from './describe';
 import { useEditorOf } from './useEditorOf';
 
 async function discard({ id, dependents }: Unsent, title: string) {
@@ -24,7 +25,9 @@ async function discard({ id, dependents }: Unsent, title: string) {
 export function UnsentCard({ item }: { item: Unsent }) {
   const record = useRecord(item.table, item.recordId);
   const edit = useEditorOf(item.table, record);
-  const values = valuesOf(useViewer(), item);
+  const ids = idsIn(item);
+  const names = useQuery(namesIn, ids.length > 0 ? { ids } : null);
+  const values = valuesOf(useViewer(), names ?? {}, item);
   const title = titleOf(item, record);
   const hasFailed = item.state === 'failed';
   return (

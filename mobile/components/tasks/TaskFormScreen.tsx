@@ -3,6 +3,7 @@ import type { Row } from '@sales-crm/core/database/tables';
 import { recordName } from '@sales-crm/core/search/pickable';
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfHour } from 'date-fns/startOfHour';
+import { useEffect } from 'react';
 import type { Routes, ScreenProps } from '../../app/routes';
 import { dotted } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -10,6 +11,7 @@ import { inBackground } from '../../store/background';
 import { restore, save } from '../../store/edits';
 import { useRecord, useViewer } from '../../store/hooks';
 import { allowAlerts, usePermissions } from '../../store/permissions';
+import { ActionTray } from '../common/ActionTray';
 import { Button, IconButton } from '../common/Button';
 import { Callout } from '../common/Card';
 import { DateField } from '../common/fields/DateField';
@@ -19,6 +21,7 @@ import { useGoBack } from '../common/Page';
 import { useRecordForm } from '../common/useForm';
 import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
+import { useContactActions } from '../contact/useContactActions';
 import { useOpenRecord } from '../notifications/useOpenRecord';
 import { completeTask } from './completion';
 import { AssigneeField, LinkFields, ReminderField, TypeField } from './TaskFields';
@@ -30,13 +33,19 @@ const USUAL_REMINDER_MIN = 15;
 /** The first full hour that is at least half an hour away, so that the usual reminder is still ahead. */
 const comingHour = () => startOfHour(addMinutes(new Date(), 90)).toISOString();
 
-function LinkedRecord({ task: { relatedType, relatedId } }: { task: Task }) {
+function LinkedRecord({ task: { id, relatedType, relatedId } }: { task: Task }) {
+  const { actions } = useContactActions({ table: 'activities', id });
   const open = useOpenRecord();
   const table = relatedTables[relatedType ?? 'account'];
   const record = useRecord(table, relatedId);
   if (!record) return null;
   const title = t('tasks.openLinked', { name: recordName(table, record) });
-  return <Callout title={title} onPress={() => open({ table, id: record.id })} />;
+  return (
+    <>
+      <ActionTray actions={actions} />
+      <Callout title={title} onPress={() => open({ table, id: record.id })} />
+    </>
+  );
 }
 
 function TaskForm({ task, preset = {} }: { task?: Task; preset: Routes['TaskForm'] }) {
@@ -45,6 +54,11 @@ function TaskForm({ task, preset = {} }: { task?: Task; preset: Routes['TaskForm
   const { type = 'task', userId = user.id, relatedType = null, relatedId = null } = task ?? preset;
   const defaults = { type, userId, relatedType, relatedId, dueAt: comingHour(), remindMin: USUAL_REMINDER_MIN };
   const { form, id, saveThen } = useRecordForm('activities', taskInput, task, defaults);
+  const storedNotes = task?.notes;
+  // The outcome of a call made from here adds to the notes.
+  useEffect(() => {
+    if (!form.getFieldState('notes').isDirty) form.resetField('notes', { defaultValue: storedNotes });
+  }, [form, storedNotes]);
   const giver = task && task.createdBy !== task.userId && users.get(task.createdBy);
   const mayAsk = usePermissions()?.alerts === 'askable';
   function leave() {

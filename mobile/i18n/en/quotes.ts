@@ -180,7 +180,7 @@ export const quotes = {
   },
 
   profile: {
-    title: 'Company profile',
+    title: 'Company details',
     hint: 'Printed on quotations and orders. Those already sent keep their details.',
     name: 'Company name',
     address: 'Address',

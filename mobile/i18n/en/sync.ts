@@ -27,6 +27,7 @@ export const sync = {
     restore: 'Restore {{noun}}',
     convert: 'Convert {{noun}}',
     reassign: 'Reassign {{noun}}',
+    changeStatus: 'Change {{noun}} status',
     move: 'Move {{noun}}',
   },
 } as const;

@@ -19,7 +19,7 @@ export const today = {
   },
   stepHints: {
     products: 'Quotations are made of them',
-    company: 'They head every quotation',
+    company: 'Address and tax rate, for quotations',
     invites: 'Each person joins with a code',
     import: 'From a spreadsheet',
   },

@@ -2,6 +2,7 @@ export const transfer = {
   title: 'Import and export',
   import: 'Import',
   export: 'Export',
+  fromSpreadsheet: 'Import from a spreadsheet',
   importHint: 'From a CSV file or an Excel workbook, up to 20 MB. You check the columns before anything is saved.',
   exportHint: 'Your records and your team’s, as a CSV file that opens in Excel and imports back.',
   lists: { leads: 'Leads', accounts: 'Customers', deals: 'Deals', products: 'Products', quotes: 'Quotes' },
