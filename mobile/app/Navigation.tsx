@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
 import { Suspense, useEffect, type ReactNode } from 'react';
 import { CrashGuard } from '../components/common/CrashGuard';
-import { Inert } from '../components/common/Inert';
 import { TabBar } from '../components/common/TabBar';
 import { ListSkeleton } from '../components/skeletons/ListSkeleton';
 import { TodayScreen } from '../components/today/TodayScreen';
@@ -15,6 +14,8 @@ import { Companions } from './Companions';
 import { LaterScreen, loadScreens } from './LaterScreen';
 import { stackLinks, tabLinks } from './links';
 import type { Routes } from './routes';
+import { useTabsDrawn } from './useTabsDrawn';
+import { WhileCovered } from './WhileCovered';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -32,25 +33,31 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 // In a browser, a screen scrolls only with `flex`, and a covered list keeps its place only while attached.
 const stackOptions = { headerShown: false, cardStyle: { flex: 1 }, detachPreviousScreen: false };
 
-const InertWhileCovered = ({ children }: { children: ReactNode }) => <Inert when={!useIsFocused()}>{children}</Inert>;
-
 const guarded = ({ children }: { children: ReactNode }) => (
-  <InertWhileCovered>
+  <WhileCovered>
     <CrashGuard>
       <Suspense fallback={<ListSkeleton />}>{children}</Suspense>
     </CrashGuard>
-  </InertWhileCovered>
+  </WhileCovered>
 );
 
+const tabNames = Object.keys(tabLinks);
+
 function Tabs() {
+  const drawn = useTabsDrawn(tabNames.length);
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={guarded}
     >
-      {Object.keys(tabLinks).map((name) => (
-        <Tab.Screen key={name} name={name} component={name === 'Today' ? TodayScreen : LaterScreen} />
+      {tabNames.map((name, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={name === 'Today' ? TodayScreen : LaterScreen}
+          options={{ lazy: index >= drawn }}
+        />
       ))}
     </Tab.Navigator>
   );

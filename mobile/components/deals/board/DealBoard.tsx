@@ -38,6 +38,8 @@ export function DealBoard({ ownerId, filter: chosen, children }: BoardProps) {
   const layout = layOut(size.width, size.height, stages.length);
   const columnWidth = layout.step - COLUMN_GAP;
   const [reached, setReached] = useState(0);
+  // The column that only peeks in waits for the others.
+  const inView = Math.max(1, columnsReached(0, layout) - (summary ? 0 : 1));
 
   const frame = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
@@ -83,7 +85,7 @@ export function DealBoard({ ownerId, filter: chosen, children }: BoardProps) {
                 width={columnWidth}
                 count={sums.get(stage.id)?.count}
                 total={sums.get(stage.id)?.total}
-                isReached={index < Math.max(reached, columnsReached(0, layout))}
+                isReached={index < Math.max(reached, inView)}
                 isTarget={drag?.target === index && stage.id !== drag.deal.stageId}
                 liftedId={drag?.deal.stageId === stage.id ? drag.deal.id : undefined}
                 onTouch={session.touch}
