@@ -141,7 +141,7 @@ export const purchasesOf = async (reading: Reading, customer: { accountId: strin
   (await allPurchasesOf(reading, customer)).slice(offset, offset + limit);
 
 /** The contacts and deals that a quote for this customer can name. The primary contact comes first. */
-export async function linkChoicesOf({ db }: Reading, { accountId }: { accountId: string }) {
+export async function linkChoicesOf({ db, team }: Reading, { accountId }: { accountId: string }) {
   const contacts = await db
     .selectFrom('contacts')
     .select(['id', 'name'])
@@ -152,10 +152,11 @@ export async function linkChoicesOf({ db }: Reading, { accountId }: { accountId:
     .execute();
   const deals = await db
     .selectFrom('deals')
-    .select(['id', 'title'])
+    .select(['id', 'title', 'ownerId', 'closedAt'])
     .where('accountId', '=', accountId)
     .where('deletedAt', 'is', null)
     .orderBy('createdAt', 'desc')
     .execute();
-  return { accountId, contacts, deals };
+  const [open, otherOpen] = deals.filter(({ ownerId, closedAt }) => !closedAt && team.has(ownerId));
+  return { accountId, contacts, deals, onlyOpenDealId: open && !otherOpen ? open.id : null };
 }

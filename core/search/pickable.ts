@@ -5,6 +5,17 @@ import type { AnyRow } from '../database/tables';
 
 const NAME_COLUMNS = { leads: 'company', accounts: 'name', deals: 'title', cases: 'subject' } as const;
 
+const customerOf = (table: string) =>
+  sql`(select accounts.name from accounts where accounts.id = ${sql.ref(`${table}.accountId`)})`;
+
+/** What tells two records of one name apart. */
+const DETAILS = {
+  leads: sql.ref('contactName'),
+  accounts: sql.ref('address'),
+  deals: customerOf('deals'),
+  cases: customerOf('cases'),
+};
+
 export type PickableTable = keyof typeof NAME_COLUMNS;
 
 export const recordName = (table: PickableTable, row: AnyRow) => row[NAME_COLUMNS[table]] as string;
@@ -18,6 +29,7 @@ export function listPickable(
   return untyped(reading.db)
     .selectFrom<string>(table)
     .select([sql.ref<string>('id').as('id'), sql.ref<string>(NAME_COLUMNS[table]).as('name')])
+    .select(sql<string | null>`${DETAILS[table]}`.as('detail'))
     .where('orgId', '=', reading.org.id)
     .where('deletedAt', 'is', null)
     .$if(table === 'leads', (query) => query.where('status', '!=', 'converted'))

@@ -7,6 +7,7 @@ import { ContactSheets } from '../components/contact/ContactSheets';
 import { ConvertLeadScreen } from '../components/leads/ConvertLeadScreen';
 import { TeamView } from '../components/oversight/TeamView';
 import { CompanyProfileScreen } from '../components/quotes/CompanyProfileScreen';
+import { NewQuoteScreen } from '../components/quotes/NewQuoteScreen';
 import { QuoteScreen } from '../components/quotes/QuoteScreen';
 import { SyncScreen } from '../components/sync/SyncScreen';
 import { completeTask } from '../components/tasks/completion';
@@ -21,6 +22,8 @@ import { openWorkspace, renderScreen } from './support/workspace';
 const patiently = { timeout: 20_000 };
 const sees = (text) => screen.findByText(text, {}, patiently);
 const all = (table) => readOnce(({ db }) => db.selectFrom(table).selectAll().execute());
+const pickable = (table) =>
+  readOnce((reading) => listPickable(reading, { table, search: '' }, { limit: 9, offset: 0 }));
 const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 
 beforeEach(() => jest.mocked(Linking.openURL).mockResolvedValue(true));
@@ -79,8 +82,33 @@ test('a conversion joins the customer of the same name, and its deal takes the n
   fireEvent.press(screen.getByText('Convert'));
   await waitFor(async () => expect(await all('deals')).toMatchObject([{ accountId, nextStepAt: dueAt }]), patiently);
   expect(await all('accounts')).toMatchObject([{ id: accountId, nextStepAt: dueAt }]);
-  const page = { limit: 9, offset: 0 };
-  expect(await readOnce((reading) => listPickable(reading, { table: 'leads', search: '' }, page))).toEqual([]);
+  expect(await pickable('leads')).toEqual([]);
+});
+
+test.each([1, 2])('a quote for a customer with %d open deals is linked only to a sole one', async (count) => {
+  await openWorkspace({ user: { role: 'admin' } });
+  const accountId = await save('accounts', { name: 'Acme Tools' });
+  await save('products', { name: 'Drill', sku: 'D1', unitPrice: '100' });
+  const dealIds = await Promise.all(
+    ['Drills', 'Saws'].slice(0, count).map((title) => save('deals', { accountId, title })),
+  );
+  renderScreen(NewQuoteScreen, { accountId });
+  await sees('Deal');
+  fireEvent.press(screen.getByText('Choose products'));
+  fireEvent.press(await sees('Drill'));
+  fireEvent.press(await sees('Add 1 product'));
+  const dealId = count === 1 ? dealIds[0] : null;
+  await waitFor(async () => expect(await all('quotes')).toMatchObject([{ dealId }]), patiently);
+});
+
+test('a picker tells namesakes apart', async () => {
+  await openWorkspace();
+  await save('leads', { company: 'Acme', contactName: 'Ann Lee' });
+  const accountId = await save('accounts', { name: 'Acme Tools', address: '1 Mill Road' });
+  await save('deals', { accountId, title: 'Renewal' });
+  await save('cases', { accountId, subject: 'Late', category: 'Delivery' });
+  const details = { leads: 'Ann Lee', accounts: '1 Mill Road', deals: 'Acme Tools', cases: 'Acme Tools' };
+  for (const [table, detail] of Object.entries(details)) expect(await pickable(table)).toMatchObject([{ detail }]);
 });
 
 test('a revision shows why the last version was not approved', async () => {

@@ -28,7 +28,7 @@ test('check 5: quote maths', async ({ firm, phoneOf }) => {
   await app.tap('Choose products');
   await app.sees('Customer required');
   await app.tap('Customer');
-  await app.tap('Acme Tools');
+  await app.tap(/^Acme Tools/);
   await app.shot('quote-new');
   await app.tap('Choose products');
   await choose(app, 'Torque driver');

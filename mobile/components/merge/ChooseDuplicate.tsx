@@ -46,8 +46,8 @@ export function ChooseDuplicate({ table, kept, onPick }: Props) {
         renderRow={(row) => (
           <RowCard
             title={row.name}
-            subtitle={isSuggested(row.id) ? t('customers.merge.suggested') : null}
-            subtitleTone="amber"
+            subtitle={'detail' in row ? row.detail : t('customers.merge.suggested')}
+            subtitleTone={'detail' in row ? 'quiet' : 'amber'}
             onPress={() => onPick(row.id)}
           />
         )}

@@ -7,7 +7,7 @@ import { PickerField } from '../common/fields/ChoiceFields';
 import { RecordField } from '../common/fields/RecordField';
 import { none, named } from '../common/options';
 
-/** A quote's customer with its addressee and deal. A newly chosen customer starts with its primary contact and no deal. */
+/** A quote's customer with its addressee and deal. A newly chosen customer starts with its primary contact and its only open deal. */
 export function LinkFields() {
   const { getValues, setValue } = useFormContext();
   const accountId = useWatch({ name: 'accountId' }) as string | undefined;
@@ -17,7 +17,7 @@ export function LinkFields() {
     if (!choices) return;
     const hasMoved = choices.accountId !== firstAccountId.current;
     firstAccountId.current = choices.accountId;
-    if (hasMoved) setValue('dealId', null);
+    if (hasMoved || getValues('dealId') === undefined) setValue('dealId', choices.onlyOpenDealId);
     if (hasMoved || getValues('contactId') === undefined) setValue('contactId', choices.contacts[0]?.id ?? null);
   }, [choices, getValues, setValue]);
   return (

@@ -107,7 +107,7 @@ export const oversight = {
     noLosses: 'No deal was lost in this period.',
   },
   rep: {
-    noPhone: '{{name}} has no phone number yet. It can be added under Team & Settings.',
+    noPhone: '{{name}} has no phone number yet. Ask them to add one under Team & Settings → Profile.',
     call: 'Call',
     assign: 'Assign task',
     comment: 'Comment',

@@ -33,7 +33,9 @@ export function RecordPicker({ title, table, onPick, onClose }: PickerProps) {
       <PagedList
         list={list}
         empty={<NoMatches />}
-        renderRow={({ id, name }) => <RowCard title={name} onPress={() => (onClose(), onPick(id))} />}
+        renderRow={({ id, name, detail }) => (
+          <RowCard title={name} subtitle={detail} onPress={() => (onClose(), onPick(id))} />
+        )}
       />
     </Sheet>
   );
