@@ -12,7 +12,7 @@ import { Text } from '../common/Text';
 export function EntranceFrame({ title, children }: { title: string; children?: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
       <StatusBar style="light" />
       <ScrollView
         keyboardShouldPersistTaps="handled"

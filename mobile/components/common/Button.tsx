@@ -22,7 +22,7 @@ export function Button({ label, kind = 'main', icon, className = '', ...props }:
   return (
     <Tap
       aria-label={label}
-      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${box} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-[32px] py-2 ${box} ${className}`}
       {...props}
     >
       {kind === 'main' && <Gradient kind="button" />}

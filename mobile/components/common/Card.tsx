@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isTextLarge } from '../../theme/textSize';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { SyncMark } from './SyncMarks';
 import { Tap } from './Tap';
@@ -41,6 +42,8 @@ export function RowCard({
   onPress,
   onLongPress,
 }: RowCardProps) {
+  // With large text the badge goes on a line of its own.
+  const stacks = Boolean(badge) && isTextLarge();
   return (
     <View
       className={`flex-row items-center rounded-2xl border ${selected ? 'border-brand bg-tint' : 'border-line bg-white'}`}
@@ -48,7 +51,7 @@ export function RowCard({
       <Tap
         onPress={onPress}
         onLongPress={onLongPress}
-        className={`min-h-16 flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? 'pr-2' : 'pr-4'}`}
+        className={`min-h-16 flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? 'pr-2' : 'pr-4'} ${stacks ? 'flex-wrap' : ''}`}
       >
         {icon && <IconDisc name={icon} />}
         <View className="flex-1">
@@ -62,7 +65,7 @@ export function RowCard({
           ) : null}
           {children}
         </View>
-        <View className="max-w-[45%] items-end gap-1">
+        <View className={stacks ? 'w-full flex-row flex-wrap items-center gap-2' : 'max-w-[50%] items-end gap-1'}>
           {badge}
           {recordId && <SyncMark recordId={recordId} />}
         </View>

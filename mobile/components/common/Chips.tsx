@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { FIXED_TEXT_SCALE } from '../../theme/textSize';
 import { Icon } from './Icon';
 import { ActionSheet } from './Sheet';
 import { Tap } from './Tap';
@@ -34,7 +35,7 @@ export function Chip({
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View
         className={`flex-row items-center gap-1 rounded-full border border-brand px-4 py-1.5 ${selected ? 'bg-brand' : 'bg-white'}`}
@@ -77,7 +78,7 @@ export function MenuChip<Value>({ label, options, value, onChange }: ChoiceProps
   );
 }
 
-/** Scrolls sideways from edge to edge or, with `wrap`, wraps within its parent. */
+/** Scrolls sideways from edge to edge or, with `wrap`, wraps within its parent. A wide window, where a mouse could not scroll it, wraps too. */
 export function ChipRow({ children, wrap }: { children: ReactNode; wrap?: boolean }) {
   if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
   return (
@@ -86,7 +87,7 @@ export function ChipRow({ children, wrap }: { children: ReactNode; wrap?: boolea
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="gap-x-2 px-4 md:w-full md:flex-wrap"
       >
         {children}
       </ScrollView>
@@ -106,7 +107,7 @@ export function Segments<Value>({ options, value, onChange }: ChoiceProps<Value>
           onPress={() => onChange(option.value)}
           className={`min-h-11 flex-1 items-center justify-center rounded-full ${option.value === value ? 'bg-white' : ''}`}
         >
-          <Text size="small" strong tone="brand">
+          <Text size="small" strong tone="brand" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
             {option.label}
           </Text>
         </Tap>

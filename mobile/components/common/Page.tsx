@@ -1,11 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/i18n';
+import { FIXED_TEXT_SCALE } from '../../theme/textSize';
 import { IconButton } from './Button';
 import { FailedNotice } from './SyncMarks';
 import { Text } from './Text';
+import { useToastFloor } from './useToastFloor';
 
 // A longer title is set smaller, so that a small phone shows all of it.
 const LONG_TITLE = 32;
@@ -30,12 +32,23 @@ export interface PageProps {
   children?: ReactNode;
 }
 
+function Footer({ children }: { children: ReactNode }) {
+  return (
+    <View
+      onLayout={useToastFloor(useIsFocused())}
+      className="gap-2 rounded-t-3xl border border-b-0 border-line bg-white px-4 py-3"
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Any screen above the tabs: a round back button, a centred title, and a readable column. */
 export function Page({ title, subtitle, recordId, actions, footer, scrolls = true, children }: PageProps) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View className="flex-1 bg-white" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <View role="main" className="flex-1 bg-white" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="w-full max-w-column flex-1 self-center">
           <View className="flex-row items-center gap-2 px-4 py-3">
             <IconButton label={t('common.back')} icon="chevron-left" onPress={useGoBack()} />
@@ -47,12 +60,13 @@ export function Page({ title, subtitle, recordId, actions, footer, scrolls = tru
                 strong
                 tone={recordId ? 'ink' : 'brand'}
                 numberOfLines={4}
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE}
                 className="text-center"
               >
                 {title}
               </Text>
               {subtitle ? (
-                <Text size="small" tone="quiet" className="text-center">
+                <Text size="small" tone="quiet" maxFontSizeMultiplier={FIXED_TEXT_SCALE} className="text-center">
                   {subtitle}
                 </Text>
               ) : null}
@@ -67,9 +81,7 @@ export function Page({ title, subtitle, recordId, actions, footer, scrolls = tru
           ) : (
             <View className="flex-1">{children}</View>
           )}
-          {footer && (
-            <View className="gap-2 rounded-t-3xl border border-b-0 border-line bg-white px-4 py-3">{footer}</View>
-          )}
+          {footer && <Footer>{footer}</Footer>}
         </View>
       </View>
     </KeyboardAvoidingView>

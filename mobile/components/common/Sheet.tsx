@@ -3,10 +3,12 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePresenting } from '../../device/presenting';
 import { t } from '../../i18n/i18n';
+import { FIXED_TEXT_SCALE } from '../../theme/textSize';
 import { IconButton } from './Button';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useToastFloor } from './useToastFloor';
 
 interface SheetProps {
   title: string;
@@ -21,6 +23,7 @@ interface SheetProps {
 export function Sheet({ title, footer, scrolls = true, onClose, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const { attempt, onShow } = usePresenting();
+  const keepToastsAbove = useToastFloor();
   if (attempt === 0) return null;
   return (
     <Modal
@@ -37,9 +40,18 @@ export function Sheet({ title, footer, scrolls = true, onClose, children }: Shee
         <View
           className={`w-full max-w-column self-center rounded-t-3xl bg-white ${scrolls ? 'max-h-[90%]' : 'h-[90%]'}`}
           style={{ paddingBottom: bottom }}
+          onLayout={keepToastsAbove}
         >
           <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-2">
-            <Text role="heading" aria-level={2} size="title" strong tone="brand" className="flex-1">
+            <Text
+              role="heading"
+              aria-level={2}
+              size="title"
+              strong
+              tone="brand"
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              className="min-w-0 flex-1"
+            >
               {title}
             </Text>
             <IconButton label={t('common.close')} icon="x" kind="bare" onPress={onClose} />

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { t } from '../../i18n/i18n';
 import { useAppSelector } from '../../store/store';
+import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
 import { Tap } from './Tap';
-import { Text } from './Text';
 
 function useBadge(): Parameters<typeof Pill>[0] | null {
   const { waiting, failed, loading, isOutdated } = useAppSelector(({ sync }) => sync);
@@ -44,14 +44,6 @@ export function FailedNotice({ recordId }: { recordId: string }) {
   const navigation = useNavigation();
   if (!useAppSelector(({ sync }) => sync.marks[recordId] === 'failed')) return null;
   return (
-    <Tap
-      onPress={() => navigation.navigate('Sync')}
-      className="min-h-11 flex-row items-center justify-center gap-2 bg-red-fill px-4"
-    >
-      <Icon name="alert-circle" size={16} color="red" />
-      <Text size="small" strong tone="red">
-        {t('common.notSaved')}
-      </Text>
-    </Tap>
+    <Banner label={t('common.notSaved')} icon="alert-circle" tone="red" onPress={() => navigation.navigate('Sync')} />
   );
 }

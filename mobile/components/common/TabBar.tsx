@@ -18,7 +18,11 @@ const ICONS: Record<TabName, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   if (useIsKeyboardOpen()) return null;
   return (
-    <View className="rounded-t-3xl border border-b-0 border-line bg-white" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="navigation"
+      className="rounded-t-3xl border border-b-0 border-line bg-white"
+      style={{ paddingBottom: insets.bottom }}
+    >
       <View role="tablist" className="w-full max-w-column flex-row self-center px-1">
         {state.routes.map(({ key, name }, index) => {
           const isActive = index === state.index;

@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { useUnread } from '../../store/inbox';
+import { FIXED_TEXT_SCALE, isTextLarge } from '../../theme/textSize';
 import { Avatar } from './Avatar';
 import { IconButton } from './Button';
 import { Gradient } from './Gradient';
@@ -13,18 +14,25 @@ import { SyncBadge } from './SyncMarks';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
+/** Below this width the sync badge would squeeze the title, so it goes under it. */
+const BADGE_BESIDE_WIDTH = 360;
+
 /** The top row of every main screen: the menu, a title, the sync badge and the bell. */
 export function TopRow({ onBand, children }: { onBand?: boolean; children: ReactNode }) {
   const navigation = useNavigation();
   const { user } = useViewer();
   const unread = useUnread().length;
+  const stacks = useWindowDimensions().width < BADGE_BESIDE_WIDTH || isTextLarge();
   return (
     <View className="w-full max-w-content flex-row items-center gap-2 self-center">
       <Tap aria-label={t('common.menu')} onPress={() => navigation.navigate('Menu')}>
         <Avatar name={user.name} onBand={onBand} />
       </Tap>
-      <View className="flex-1">{children}</View>
-      <SyncBadge />
+      <View className={`flex-1 ${onBand ? 'items-center' : 'items-start'}`}>
+        {children}
+        {stacks && <SyncBadge />}
+      </View>
+      {!stacks && <SyncBadge />}
       <View>
         <IconButton
           label={t('common.notifications')}
@@ -58,16 +66,24 @@ interface Props {
 export function TabPage({ title, subtitle, control, wide, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-white">
+    <View role="main" className="flex-1 bg-white">
       {useIsFocused() && <StatusBar style="light" />}
       <View className="bg-brand px-4 pb-9" style={{ paddingTop: top + 12 }}>
         <Gradient kind="band" />
         <TopRow onBand>
-          <Text role="heading" aria-level={1} size="title" strong tone="white" className="text-center">
+          <Text
+            role="heading"
+            aria-level={1}
+            size="title"
+            strong
+            tone="white"
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            className="text-center"
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text size="small" tone="white" className="text-center">
+            <Text size="small" tone="white" maxFontSizeMultiplier={FIXED_TEXT_SCALE} className="text-center">
               {subtitle}
             </Text>
           ) : null}

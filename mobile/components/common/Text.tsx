@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
+import { isTextLarge } from '../../theme/textSize';
 
 const SIZES = { caption: 'text-xs', small: 'text-sm', body: 'text-base', title: 'text-xl', display: 'text-2xl' };
 
@@ -24,10 +25,11 @@ interface Props extends TextProps {
   strong?: boolean;
 }
 
-export function Text({ size = 'body', tone = 'ink', strong, className = '', ...props }: Props) {
+export function Text({ size = 'body', tone = 'ink', strong, className = '', numberOfLines, ...props }: Props) {
   return (
     <NativeText
       className={`${strong ? 'font-strong' : 'font-regular'} ${SIZES[size]} ${TONES[tone]} ${className}`}
+      numberOfLines={numberOfLines && isTextLarge() ? numberOfLines * 2 : numberOfLines}
       {...props}
     />
   );

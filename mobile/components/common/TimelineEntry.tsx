@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isTextLarge } from '../../theme/textSize';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text, type TextTone } from './Text';
@@ -18,6 +19,7 @@ interface Props {
 
 /** One dot on a vertical line of history. */
 export function TimelineEntry({ icon, title, body, caption, captionTone = 'quiet', badge, isLast, onPress }: Props) {
+  const stacks = isTextLarge();
   const content = (
     <>
       <View className="items-center">
@@ -36,8 +38,9 @@ export function TimelineEntry({ icon, title, body, caption, captionTone = 'quiet
         <Text size="small" tone={captionTone}>
           {caption}
         </Text>
+        {badge && stacks && <View className="items-start pt-1">{badge}</View>}
       </View>
-      {badge && <View className="pt-1">{badge}</View>}
+      {badge && !stacks && <View className="pt-1">{badge}</View>}
     </>
   );
   return onPress ? (

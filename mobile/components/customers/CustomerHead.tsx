@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CustomerSummary } from '@sales-crm/core/accounts/summary';
 import type { Row } from '@sales-crm/core/database/tables';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { dotted, formatAmount, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
@@ -14,9 +14,6 @@ import { Text } from '../common/Text';
 import { useContactActions } from '../contact/useContactActions';
 import { NextStep } from '../tasks/NextStep';
 import { formatLastContact } from './customerText';
-
-/** Below this width a sixth action would sit alone on a second row, so quoting is left to its tab. */
-const SIX_ACTIONS_WIDTH = 360;
 
 /** One thing to know before walking in. */
 function Reminder({ icon, text, onPress }: { icon: IconName; text: string; onPress?(): void }) {
@@ -49,7 +46,6 @@ interface Props {
 export function CustomerHead({ account, summary, isOwn, children }: Props) {
   const { navigate } = useNavigation();
   const { org, users } = useViewer();
-  const isWide = useWindowDimensions().width >= SIX_ACTIONS_WIDTH;
   const { id, pinnedNote, doNotContact } = account;
   const link = { relatedType: 'account', relatedId: id } as const;
   const { actions } = useContactActions({ table: 'accounts', id });
@@ -68,7 +64,7 @@ export function CustomerHead({ account, summary, isOwn, children }: Props) {
   const primary = summary?.primaryContact;
   return (
     <View className="gap-2 px-4">
-      <ActionTray actions={[...actions, ...(isOwn ? [log] : []), ...(isWide ? [quote] : [])]} />
+      <ActionTray actions={[...actions, ...(isOwn ? [log] : []), quote]} />
       <Figures
         figures={[
           { label: t('customers.openDeals'), value: money(summary?.openValue) },

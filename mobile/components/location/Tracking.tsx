@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { startSampling, stopSampling } from '../../device/tracking';
 import { onWakeUp } from '../../device/wakeUps';
 import { t } from '../../i18n/i18n';
 import { afterEachSync } from '../../store/afterSync';
 import { inBackground } from '../../store/background';
 import { forgetPings, uploadPings, useSharingState } from '../../store/tracking';
-import { Icon } from '../common/Icon';
-import { Tap } from '../common/Tap';
-import { Text } from '../common/Text';
+import { Banner } from '../common/Banner';
 
 const start = () => void inBackground(startSampling);
 const stop = () => void inBackground(stopSampling);
@@ -30,14 +28,13 @@ export function Tracking() {
   // A phone's system shows its own notice.
   if (state !== 'on' || Platform.OS !== 'web') return null;
   return (
-    <Tap
-      onPress={() => navigation.navigate('LocationSharing')}
-      className="min-h-11 flex-row items-center justify-center gap-2 bg-blue-fill px-4"
-    >
-      <Icon name="navigation" size={14} color="blue" />
-      <Text size="small" strong tone="blue">
-        {t('location.serviceTitle')}
-      </Text>
-    </Tap>
+    <View role="complementary">
+      <Banner
+        label={t('location.serviceTitle')}
+        icon="navigation"
+        tone="blue"
+        onPress={() => navigation.navigate('LocationSharing')}
+      />
+    </View>
   );
 }

@@ -12,7 +12,6 @@ export function NotificationRow({ entry: { id, title, body, data, createdAt, isR
   const read = () => markRead([id]);
   return (
     <RowCard
-      icon="bell"
       title={title}
       subtitle={body}
       subtitleTone="ink"

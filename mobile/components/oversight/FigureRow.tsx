@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { dotted } from '../../i18n/format';
+import { isTextLarge } from '../../theme/textSize';
 import { Icon, type IconName } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { Text, type TextTone } from '../common/Text';
@@ -15,6 +16,12 @@ interface Props {
 
 /** A line of a card that leads to the records it counts. */
 export function FigureRow({ icon, label, detail, value, tone = 'ink', onPress }: Props) {
+  const stacks = isTextLarge();
+  const figure = value ? (
+    <Text size="small" strong tone={tone}>
+      {value}
+    </Text>
+  ) : null;
   return (
     <Tap
       aria-label={dotted(label, value, detail)}
@@ -24,17 +31,14 @@ export function FigureRow({ icon, label, detail, value, tone = 'ink', onPress }:
       <Icon name={icon} size={18} color={tone === 'ink' ? 'brand' : tone} />
       <View className="flex-1">
         <Text>{label}</Text>
+        {stacks && figure}
         {detail ? (
           <Text size="caption" tone="quiet">
             {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text size="small" strong tone={tone}>
-          {value}
-        </Text>
-      ) : null}
+      {!stacks && figure}
       <Icon name="chevron-right" size={16} color="quiet" />
     </Tap>
   );

@@ -53,7 +53,7 @@ function Actions({ person: { id, name, phone, active }, lens }: { person: User; 
             onPress: () => navigation.navigate('TaskForm', { type: 'task', userId: id }),
           },
           { label: t('oversight.rep.comment'), icon: 'message-circle', onPress: records('open') },
-          { label: t('oversight.rep.reassign'), icon: 'shuffle', onPress: () => setReassigning(true) },
+          { label: t('oversight.rep.reassign'), icon: 'repeat', onPress: () => setReassigning(true) },
         ]}
       />
       {isReassigning && <ReassignSheet table="users" ids={[id]} onClose={() => setReassigning(false)} />}

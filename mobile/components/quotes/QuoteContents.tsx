@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { dotted, formatDate, formatMoney, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
+import { isTextLarge } from '../../theme/textSize';
 import { Button } from '../common/Button';
 import { Card, Detail } from '../common/Card';
 import { Heading, Text } from '../common/Text';
@@ -18,8 +19,8 @@ function Line({ line, isFlagged }: { line: QuoteLine; isFlagged: boolean }) {
   const { currency } = useViewer().org;
   return (
     <View className="gap-0.5 border-b border-line pb-2">
-      <View className="flex-row justify-between gap-3">
-        <Text strong className="flex-1">
+      <View className={isTextLarge() ? '' : 'flex-row justify-between gap-3'}>
+        <Text strong className="shrink">
           {line.name}
         </Text>
         <Text strong>{formatMoney(line.lineTotal, currency)}</Text>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { dotted } from '../../i18n/format';
+import { isTextLarge } from '../../theme/textSize';
 import { Card } from '../common/Card';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
-import { dotted } from '../../i18n/format';
 
 export function ChartCard({ title, hint, children }: { title: string; hint?: string; children: ReactNode }) {
   return (
@@ -36,6 +37,7 @@ interface Bar {
 
 /** A chart of one bar to a row, which stays readable with any number of rows. Bars are scaled to `full`, else to the longest. */
 export function Bars({ bars, full = Math.max(...bars.map(({ size }) => size)) }: { bars: Bar[]; full?: number }) {
+  const stacks = isTextLarge();
   return (
     <View>
       {bars.map(({ key, label, size, text, spoken = text, detail, onPress }) => (
@@ -45,8 +47,8 @@ export function Bars({ bars, full = Math.max(...bars.map(({ size }) => size)) }:
           onPress={onPress}
           className="min-h-11 justify-center py-1"
         >
-          <View className="flex-row items-center gap-2">
-            <Text size="small" numberOfLines={3} className="w-[32%]">
+          <View className={`flex-row items-center gap-x-2 ${stacks ? 'flex-wrap' : ''}`}>
+            <Text size="small" numberOfLines={3} className={stacks ? 'w-full' : 'w-[32%]'}>
               {label}
             </Text>
             <View className="h-3.5 flex-1 rounded-full bg-tint">

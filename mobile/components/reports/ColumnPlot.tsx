@@ -16,7 +16,7 @@ interface Props {
   height: number;
 }
 
-/** The only file that imports the chart library, which is loaded when a chart is first shown. */
+/** The drawing under `Columns`. */
 export function ColumnPlot({ stacks, slotWidth, height }: Props) {
   const barWidth = Math.min(slotWidth * 0.62, WIDEST_COLUMN);
   const spacing = slotWidth - barWidth;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { FIXED_TEXT_SCALE } from '../../theme/textSize';
 import { Icon, type IconName } from '../common/Icon';
 import { Inert } from '../common/Inert';
 import { Tap } from '../common/Tap';
@@ -62,12 +63,12 @@ export function Columns({ columns }: { columns: Column[] }) {
             </View>
             {icon && <Icon name={icon} size={14} color="quiet" />}
             {text ? (
-              <Text size="small" strong className="text-center">
+              <Text size="small" strong maxFontSizeMultiplier={FIXED_TEXT_SCALE} className="text-center">
                 {text}
               </Text>
             ) : null}
             {label ? (
-              <Text size="caption" tone="quiet" className="text-center">
+              <Text size="caption" tone="quiet" maxFontSizeMultiplier={FIXED_TEXT_SCALE} className="text-center">
                 {label}
               </Text>
             ) : null}

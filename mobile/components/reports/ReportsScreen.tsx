@@ -12,6 +12,7 @@ import { Bars, ChartCard } from './Bars';
 import { Columns } from './Columns';
 import { formatRate, useMoney, useRecordsOf } from './figures';
 import { PeriodChips } from './PeriodChips';
+import { Rings } from './Rings';
 import { StageBars } from './StageBars';
 
 const DEFAULTS: Lens = { period: 'month', scope: 'team' };
@@ -49,10 +50,10 @@ function Charts({ report }: { report: Dashboard }) {
     segments: [{ size: count, color: priority === 'urgent' ? 'red' : 'band-top' } as const],
     onPress: records('openCases', { part: priority }),
   }));
-  const conversionBars = (['current', 'previous'] as const).map((when) => ({
+  const conversionRings = (['current', 'previous'] as const).map((when) => ({
     key: when,
     label: t(`reports.${when}.${period}`),
-    size: conversion[when].rate ?? 0,
+    share: conversion[when].rate ?? 0,
     text: formatRate(conversion[when].rate),
     detail: t('reports.converted', {
       converted: formatNumber(conversion[when].converted),
@@ -67,7 +68,7 @@ function Charts({ report }: { report: Dashboard }) {
         <Columns columns={wonColumns} />
       </ChartCard>
       <ChartCard title={t('reports.conversion')}>
-        <Bars bars={conversionBars} full={1} />
+        <Rings rings={conversionRings} />
       </ChartCard>
       <ChartCard title={t('reports.cases')}>
         <Columns columns={caseColumns} />

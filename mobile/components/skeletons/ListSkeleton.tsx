@@ -17,7 +17,7 @@ export function ListSkeleton() {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View role="progressbar" aria-label={t('common.loading')} className="px-4 py-1">
+    <View role="progressbar" aria-label={t('common.loading')} className="w-full max-w-column self-center px-4 py-1">
       {isDue && (
         <ContentLoader
           width="100%"

@@ -9,6 +9,7 @@ import { t } from '../../i18n/i18n';
 import { useViewer } from '../../store/hooks';
 import { revokeInvite, useInvites } from '../../store/team';
 import { showDone } from '../../store/toasts';
+import { isTextLarge } from '../../theme/textSize';
 import { Button } from '../common/Button';
 import { Card, RowCard } from '../common/Card';
 import { NoMatches } from '../common/EmptyState';
@@ -32,8 +33,8 @@ function InviteRow({ invite, onRevoked }: { invite: Invite; onRevoked(): Promise
     showDone(t('team.revoked'));
   }
   return (
-    <Card className="flex-row items-center">
-      <View className="flex-1">
+    <Card className={isTextLarge() ? '' : 'flex-row items-center'}>
+      <View className="shrink grow">
         <Text strong>{t('team.openInvite', { role: t(`common.roles.${invite.role}`) })}</Text>
         <Text size="small" tone="quiet">
           {dotted(useReportsTo(invite), t('team.expires', { day: formatDay(invite.expiresAt) }))}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/i18n';
+import { FIXED_TEXT_SCALE } from '../../theme/textSize';
 import { AddButton } from '../common/Button';
 import { ActionSheet, type SheetAction } from '../common/Sheet';
 import { TopRow } from '../common/TabPage';
@@ -14,7 +15,7 @@ import { TodayHeader } from './TodayHeader';
 function Greeting() {
   const hour = new Date(useNow()).getHours();
   return (
-    <Text role="heading" aria-level={1} size="title" strong>
+    <Text role="heading" aria-level={1} size="title" strong maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
       {t(hour < 12 ? 'today.morning' : hour < 18 ? 'today.afternoon' : 'today.evening')}
     </Text>
   );
@@ -42,9 +43,9 @@ function QuickAdd() {
 
 export function TodayScreen() {
   return (
-    <View className="flex-1 bg-white" style={{ paddingTop: useSafeAreaInsets().top + 12 }}>
+    <View role="main" className="flex-1 bg-white" style={{ paddingTop: useSafeAreaInsets().top + 12 }}>
       <View className="w-full max-w-column flex-1 self-center">
-        <View className="px-4">
+        <View className="px-4 pb-1">
           <TopRow>
             <Greeting />
           </TopRow>

@@ -1,6 +1,7 @@
 import type { ImportPreview } from '@sales-crm/core/transfer/contract';
 import { View } from 'react-native';
 import { t } from '../../i18n/i18n';
+import { isTextLarge } from '../../theme/textSize';
 import { Card } from '../common/Card';
 import { Heading, Text } from '../common/Text';
 import { Problem, RefusedRows } from './Notices';
@@ -17,11 +18,11 @@ export function Outlook({ firstRows, unreadable, problems }: NonNullable<ImportP
       {firstRows.map((values, index) => (
         <Card key={index}>
           {values.map(({ label, value }) => (
-            <View key={label} className="flex-row gap-3">
-              <Text size="small" tone="quiet" className="w-1/3">
+            <View key={label} className={isTextLarge() ? '' : 'flex-row gap-3'}>
+              <Text size="small" tone="quiet" className={isTextLarge() ? '' : 'w-1/3 shrink-0'}>
                 {label}
               </Text>
-              <Text size="small" className="flex-1">
+              <Text size="small" className="min-w-0 shrink">
                 {value}
               </Text>
             </View>

@@ -7,6 +7,7 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   restore: 'Restore',
+  hideNotice: 'Hide this notice',
   undo: 'Undo',
   view: 'View',
   more: 'More actions',

@@ -38,7 +38,7 @@ export function StageStepper({ deal, onMove }: { deal: Row<'deals'>; onMove?(sta
   const steps = stagesOfKind(viewer, 'open');
   const box = 'min-h-11 min-w-11 max-w-full grow justify-center gap-1.5';
   return (
-    <View className="flex-row flex-wrap gap-x-1">
+    <View className="flex-row flex-wrap gap-1">
       {steps.map((stage, index) => {
         const isCurrent = stage === current;
         const step = (

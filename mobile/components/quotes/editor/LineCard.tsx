@@ -6,6 +6,7 @@ import { decimalToTyped, dotted, formatMoney, typedToDecimal } from '../../../i1
 import { t } from '../../../i18n/i18n';
 import { useViewer } from '../../../store/hooks';
 import type { Draft } from '../../../store/quoteDraft';
+import { isTextLarge } from '../../../theme/textSize';
 import { IconButton } from '../../common/Button';
 import { FieldFrame, pillClass } from '../../common/fields/FieldFrame';
 import { TextBox, useTypedText } from '../../common/fields/TextField';
@@ -30,7 +31,7 @@ function Figure({ row, draft, field, places = 0, className, before, after }: Fig
     draft.type(row.id, { [field]: value }),
   );
   return (
-    <View className={`grow ${className}`}>
+    <View className={`grow ${isTextLarge() ? 'basis-full' : className}`}>
       <FieldFrame label={label}>
         <View className={`flex-row items-center ${pillClass(row.problems[field])}`}>
           {before}
@@ -65,6 +66,8 @@ export const LineCard = memo(function LineCard({ row, draft, lastPaid, isDescrib
   const { currency } = useViewer().org;
   const { id, line, shown, problems } = row;
   const places = minorDigits(currency);
+  const stacks = isTextLarge();
+  const net = <Text strong>{formatMoney(row.net, currency)}</Text>;
   const stepper = (step: 1 | -1) => (
     <IconButton
       label={t(step > 0 ? 'quotes.oneMore' : 'quotes.fewer')}
@@ -92,8 +95,9 @@ export const LineCard = memo(function LineCard({ row, draft, lastPaid, isDescrib
                 t('quotes.listPrice', { price: formatMoney(line.listPrice, currency) }),
             )}
           </Text>
+          {stacks && net}
         </View>
-        <Text strong>{formatMoney(row.net, currency)}</Text>
+        {!stacks && net}
         <View className="-mx-2 -mt-2.5">
           <IconButton
             label={t('quotes.lineActions', { name: line.name })}
