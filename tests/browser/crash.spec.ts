@@ -1,5 +1,4 @@
 import { expect, test } from '../support/browser';
-import { Phone } from '../support/Phone';
 
 // Runs in the page. While `isBroken` is set, writing a number throws, as a fault in a screen's own code would.
 function breakableNumbers() {
@@ -12,11 +11,11 @@ function breakableNumbers() {
   });
 }
 
-// `phoneOf` would fail the test on the error that React logs.
-test('a crash in one screen shows a way back and loses nothing', async ({ page, firm: { rep } }) => {
+test('a crash in one screen shows a way back and loses nothing', async ({ phoneOf, faults, firm: { rep } }) => {
   await rep.save('accounts', { name: 'Acme Tools' });
+  const app = await phoneOf();
+  const { page } = app;
   await page.addInitScript(breakableNumbers);
-  const app = new Phone(page, rep.address);
   await app.signIn(rep);
   await app.goOffline();
   await app.tab('Leads');
@@ -39,4 +38,16 @@ test('a crash in one screen shows a way back and loses nothing', async ({ page, 
   await app.sees('Kestrel Foods', '1 waiting');
   await app.goOnline();
   expect(await rep.all('leads')).toMatchObject([{ company: 'Kestrel Foods' }]);
+  expect(faults.splice(0).filter((fault) => !fault.includes('Broken on purpose'))).toEqual([]);
+});
+
+test('a journey notices a console error, an uncaught error and a call to another host', async ({ phoneOf, faults }) => {
+  const { page, address } = await phoneOf(undefined, { bypassCSP: true });
+  // Our own server under another name, answered here.
+  const elsewhere = `${address.replace('127.0.0.1', 'localhost')}/elsewhere`;
+  await page.route(elsewhere, (route) => route.fulfill({ body: '' }));
+  await page.evaluate(`console.error('Logged'); queueMicrotask(() => { throw new Error('Uncaught'); })`);
+  await page.evaluate((url) => fetch(url, { mode: 'no-cors' }).then(() => undefined), elsewhere);
+  await expect.poll(() => faults).toEqual(['Logged', expect.stringContaining('Uncaught'), elsewhere]);
+  faults.length = 0;
 });

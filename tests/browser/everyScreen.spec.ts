@@ -50,13 +50,19 @@ function clippedText() {
     .map((node) => node.textContent);
 }
 
+const LANDMARK_RULES = ['landmark-one-main', 'landmark-no-duplicate-main', 'region'];
+
 async function faultsOf(app, name, link, state) {
-  const faults = [];
   await app.open(link);
+  return faultsInFront(app, name, state);
+}
+
+async function faultsInFront(app, name, state, widths = WIDTHS) {
+  const faults = [];
   await expect(app.page.getByRole('heading', { level: 1 }).last()).not.toHaveText(/^Loading/);
   await expect(app.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await app.doesNotSee('This screen ran into a problem');
-  for (const width of WIDTHS) {
+  for (const width of widths) {
     await app.page.setViewportSize({ width, height: 844 });
     await app.page.waitForTimeout(150);
     await app.shot(`every-screen/${state}-${width}-${name}`);
@@ -64,7 +70,7 @@ async function faultsOf(app, name, link, state) {
   }
   const { violations } = await new AxeBuilder({ page: app.page }).analyze();
   for (const { id, impact, nodes } of violations) {
-    if (impact !== 'serious' && impact !== 'critical') continue;
+    if (impact !== 'serious' && impact !== 'critical' && !LANDMARK_RULES.includes(id)) continue;
     faults.push(...nodes.map(({ html, failureSummary }) => `${name}: ${id} ${html.slice(0, 120)} ${failureSummary}`));
   }
   return faults;
@@ -84,6 +90,49 @@ for (let part = 0; part < PARTS; part++) {
     expect(faults).toEqual([]);
   });
 }
+
+/** One of each kind of sheet: the screen, and the taps that open it. */
+const SHEETS = {
+  actions: ['Lead', 'More actions'],
+  reason: ['Deal', 'Lost'],
+  products: ['Quote', 'Add product'],
+  record: ['DealForm', 'Customer'],
+  invite: ['Team', 'Invite someone'],
+  question: ['LeadForm', 'Event', 'Back'],
+};
+
+test('the ways in, the manager’s views and the sheets fit and pass axe', async ({ server, phoneOf }) => {
+  test.slow();
+  const firm = await seedDemo(server.address, `${randomUUID()}.example`);
+  const links = Object.fromEntries(await linksInto(firm));
+  const app = await phoneOf();
+  const faults = [];
+  const check = async (name, widths = [320]) => faults.push(...(await faultsInFront(app, name, 'full', widths)));
+  for (const way of [
+    'Create an organisation',
+    'I have an invite code',
+    'Forgot your password?',
+    'I already have an account',
+  ]) {
+    await app.tap(way);
+    await check(way.replace('?', ''));
+  }
+  await app.signIn(firm.admin);
+  await app.sync();
+  await app.tab('Pipeline');
+  for (const [view, chart] of Object.entries({ Team: 'Pipeline by stage', Forecast: 'By closing month' })) {
+    await app.tab(view);
+    await app.sees(chart);
+    await check(`Pipeline-${view}`, [1280, 320]);
+  }
+  for (const [name, [screen, ...taps]] of Object.entries(SHEETS)) {
+    await app.open(links[screen]);
+    for (const button of taps) await app.tap(button);
+    await expect(app.page.getByRole('dialog')).toBeVisible();
+    await check(`sheet-${name}`);
+  }
+  expect(faults).toEqual([]);
+});
 
 test('the screens of an empty organisation open offline, fit every width and pass axe', async ({ firm, phoneOf }) => {
   test.slow();

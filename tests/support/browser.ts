@@ -18,10 +18,16 @@ export const test = base.extend({
 
   firm: async ({ server }, provide) => provide(await server.firm()),
 
-  /** Opens a new browser, signed in as `user` if one is given. A console error or a call to another host fails the test. */
-  phoneOf: async ({ browser, server }, provide) => {
-    const contexts = [];
+  /** Console errors and calls to other hosts. Any that a test leaves here fail it. */
+  faults: async ({ browserName: _ }, provide) => {
     const faults = [];
+    await provide(faults);
+    expect(faults).toEqual([]);
+  },
+
+  /** Opens a new browser that reports to `faults`, signed in as `user` if one is given. */
+  phoneOf: async ({ browser, server, faults }, provide) => {
+    const contexts = [];
     await provide(async (user, options = {}) => {
       const context = await browser.newContext({ ...phone, ...options });
       contexts.push(context);
@@ -46,6 +52,5 @@ export const test = base.extend({
       return app;
     });
     for (const context of contexts) await context.close();
-    expect(faults).toEqual([]);
   },
 });

@@ -47,6 +47,7 @@ function message({ type, text1, isVisible, hide, props }: ToastConfigParams<{ un
   );
 }
 
+// One of these is also the starting type, or the library would lay its own invisible toast over the tab bar.
 const config: ToastConfig = { done: message, problem: message };
 
 /** Toasts sit within a thumb's reach, above any footer, sheet or keyboard. Only their buttons take a tap. */
@@ -62,7 +63,7 @@ export function ToastHost() {
       className="absolute inset-x-0 top-0"
       style={{ bottom: Math.min(floor, height - top - HEADROOM) }}
     >
-      <Toast config={config} position="bottom" bottomOffset={8} avoidKeyboard={false} />
+      <Toast config={config} type="done" position="bottom" bottomOffset={8} avoidKeyboard={false} />
     </View>
   );
 }

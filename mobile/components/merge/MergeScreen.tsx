@@ -50,10 +50,10 @@ function Value({
       aria-checked={isChosen}
       aria-label={t('customers.merge.option', { label, value })}
       onPress={onPress}
-      className={`min-h-12 flex-1 flex-row items-center gap-2 rounded-2xl border p-3 ${isChosen ? 'border-brand bg-tint' : 'border-line'}`}
+      className={`min-h-12 min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-2xl border p-3 ${isChosen ? 'border-brand bg-tint' : 'border-line'}`}
     >
       <Icon name={isChosen ? 'check-circle' : 'circle'} size={16} color={isChosen ? 'brand' : 'quiet'} />
-      <Text size="small" className="min-w-0 flex-1">
+      <Text size="small" className="min-w-0 shrink">
         {value}
       </Text>
     </Tap>
@@ -101,7 +101,7 @@ function SideBySide({ table, kept, other, onChooseAnother }: Props) {
         return (
           <View key={field} role="radiogroup" aria-label={label} className="gap-1">
             <Text size="small">{label}</Text>
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
               <Value
                 label={label}
                 value={shown(kept, field)}
