@@ -135,10 +135,9 @@ export class Matcher {
    * the rest, so that a customer's thousand contacts are not read again for each of her rows.
    */
   private mentioning(table: TableName, column: string, value: string, name: unknown, orElse: Fields = {}) {
-    const letters = [...nameKey(textOf(name)).slice(0, 100)].map((letter) =>
-      /[\p{L}\p{N}]/u.test(letter) ? letter : '_',
-    );
-    const pattern = letters.join('');
+    const pattern = nameKey(textOf(name))
+      .slice(0, 100)
+      .replace(/[^\p{L}\p{N}]/gu, '_');
     const build = () =>
       this.select(table, column, value).where((eb) =>
         eb.or([

@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { deactivated } from '../auth/caller';
 import type { Services } from '../services';
@@ -6,9 +6,9 @@ import type { OrgTransaction } from '../sync/OrgTransaction';
 import { findJob, type Job } from './jobs';
 
 /** How long one transaction holds the organisation's lock, and so how long a colleague's edit may wait. */
-const TRANSACTION_MS = 300;
-/** Lets the edits that waited for one step commit by themselves, and not with the next. */
-const COLLEAGUES_TURN_MS = 3;
+const TRANSACTION_MS = 250;
+/** Turns of the event loop between steps: enough for an edit that waited for one to commit before the next. */
+const COLLEAGUES_TURNS = 5;
 /** How long one call works before it answers with its progress. */
 const CALL_MS = 1000;
 
@@ -42,6 +42,6 @@ export async function advance(
         : job;
     });
     if (job.status !== status || performance.now() > answerBy) return job;
-    await pause(COLLEAGUES_TURN_MS);
+    for (let turn = 0; turn < COLLEAGUES_TURNS; turn++) await breathe();
   }
 }

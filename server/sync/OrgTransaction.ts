@@ -65,11 +65,6 @@ export class OrgTransaction {
     return published;
   }
 
-  /** After a job was rolled back: forgets any users or settings that it had changed. */
-  async recover() {
-    this.roster = await loadRoster(this.db, this.state.orgId);
-  }
-
   async finish() {
     const { orgId, stamp, directoryStamp } = this.state;
     const build = () => this.db.updateTable('orgStates').set({ stamp, directoryStamp }).where('orgId', '=', orgId);
