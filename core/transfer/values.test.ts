@@ -54,6 +54,12 @@ test('any text comes back from its cell, which never begins a formula', () => {
   );
 });
 
+test('text that a spreadsheet would take for a date, a time or a debit stays text, and dates stay dates', () => {
+  expect(['1-2', '1/2/27', '12:30', '(5)', '2027-01-05'].map(writeCellText).join(' ')).toBe(
+    "'1-2 '1/2/27 '12:30 '(5) 2027-01-05",
+  );
+});
+
 test('a written number never has a second meaning', () => {
   expect([readNumber(writeNumber('1.234', ','), ','), readNumber(writeNumber('1.234', ','), '.')]).toEqual([
     '1.234',

@@ -5,14 +5,16 @@ import { wordKey, type Field } from './fields';
 import { formats, readBothWays } from './formats';
 import type { Layout } from './layout';
 import { ZERO_PLACE } from './survey';
-import type { Cell } from './table';
+import { EXACT_BELOW, type Cell } from './table';
 import { answerFor } from './vocabulary';
 
 export type Value = string | number | boolean | string[];
 
 const YES = /^(1|y|yes|t|true|x|on|active|ja|wahr|oui|vrai|si)$/;
 const NO = /^(0|n|no|f|false|off|inactive|nein|falsch|non|faux)$/;
-const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!|#+)$/;
+const SPREADSHEET_ERROR = /^(#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!|#+)|Err:5\d\d)$/;
+/** What the workbook's reader puts for a formula that has no stored result. */
+const UNCALCULATED = '#UNCALCULATED!';
 
 /** Google parts several values in one cell this way. */
 const firstOf = (text: string) => text.replace(/ ::: .*/s, '');
@@ -27,6 +29,8 @@ export function readCell(layout: Layout, { type, label }: Field, cell: Cell, con
   const text = typeof cell === 'number' ? numberToDecimal(cell) : cell;
   const refuse = (fault: string) => invalid(`${label}: "${text.slice(0, 60)}" ${fault}.`);
   if (SPREADSHEET_ERROR.test(text)) throw refuse('is a spreadsheet error');
+  if (text === UNCALCULATED)
+    throw invalid(`${label} is a formula with no result yet. Open the file in a spreadsheet and save it again.`);
 
   const format = formats[type];
   if (format) {
@@ -47,7 +51,8 @@ export function readCell(layout: Layout, { type, label }: Field, cell: Cell, con
 
   switch (type) {
     case 'code':
-      if (/^\d[.,]\d+E\+\d+$/i.test(text)) throw refuse('has lost digits in a spreadsheet; format the column as text');
+      if (typeof cell === 'number' ? cell >= EXACT_BELOW : /\d[.,]\d+E\+\d+$/i.test(text))
+        throw refuse('has lost digits in a spreadsheet; format the column as text');
       return convention === ZERO_PLACE ? text.replace(/\.0$/, '') : firstOf(text);
     case 'email':
       return firstOf(text).replace(/^mailto:|^[^<]*<(?=[^<]+>$)|>$/gi, '');

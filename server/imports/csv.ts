@@ -10,17 +10,20 @@ const TRIAL_ROWS = 1000;
 const SLICE = 128 * 1024;
 const LONGEST_SLICE = 16 * SLICE;
 
+const wrongEncoding = (encoding: string) =>
+  new Refusal(
+    'encoding',
+    `This file is not ${encoding.toUpperCase()} text or an Excel workbook (.xlsx). ` +
+      'Save it as "CSV UTF-8", or say which encoding it has.',
+  );
+
 function decode(bytes: Uint8Array, encoding: string) {
   try {
     const decoder = new TextDecoder(encoding, { fatal: true });
     // Unless it streams, Node 20 takes windows-1252 for Latin-1 and loses € and ’.
     return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
-    throw new Refusal(
-      'encoding',
-      `This file is not ${encoding.toUpperCase()} text or an Excel workbook (.xlsx). ` +
-        'Save it as "CSV UTF-8", or say which encoding it has.',
-    );
+    throw wrongEncoding(encoding);
   }
 }
 
@@ -42,6 +45,8 @@ function chooseDelimiter(fields: Field[], start: string) {
 /** Reads a slice at a time, so that other requests are answered in between. */
 export async function readCsv(fields: Field[], bytes: Uint8Array, encoding: string) {
   const text = decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  // UTF-16 passes for most other encodings, with a NUL beside each Latin letter and the other letters garbled.
+  if (/\0.\0/s.test(text.slice(0, 100))) throw wrongEncoding(encoding);
   if (/^\s*(%PDF|[<{]|\[\s*[{[])/.test(text.slice(0, 100))) throw notATable();
   const delimiter = chooseDelimiter(fields, text.slice(0, SLICE));
   const collector = new RowCollector();

@@ -7,6 +7,9 @@ import type { Field } from './fields';
 /** A number comes from a workbook, where its meaning is never in doubt. */
 export type Cell = string | number;
 
+/** A spreadsheet keeps 15 digits of a number, and turns the rest into zeros. */
+export const EXACT_BELOW = 1e15;
+
 /** `row` is the number that a spreadsheet shows beside it. */
 export interface SheetRow {
   row: number;
@@ -37,8 +40,8 @@ export class RowCollector {
   readonly rows: SheetRow[] = [];
   count = 0;
 
-  add(raw: Cell[]) {
-    this.count += 1;
+  add(raw: Cell[], row = this.count + 1) {
+    this.count = row;
     const cells = raw.map((cell) => (typeof cell === 'string' && cell ? readCellText(cell) : cell));
     const width = cells.findLastIndex((cell) => cell !== '') + 1;
     if (width === 0) return;

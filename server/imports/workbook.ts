@@ -4,10 +4,20 @@ import { Worker } from 'node:worker_threads';
 import { invalid, Refusal } from '@sales-crm/core/changes/refusal';
 import { unzipSync } from 'fflate';
 import type { Field } from './fields';
+import { readFormatted, type FormattedNumber } from './numberFormats';
 import { findHeader, notATable, RowCollector, tableOf, type Cell } from './table';
 
 const UNPACKED_BYTES_LIMIT = 100 * 1024 * 1024;
 const WORKER_HEAP_MB = 320;
+const WORKER_TIME_MS = 120_000;
+
+type WorkbookCell = Cell | FormattedNumber;
+
+interface Sheet {
+  name: string;
+  isHidden: boolean;
+  rows: string[];
+}
 
 const tooLarge = () =>
   new Refusal('too_large', 'This workbook is too large once unpacked (the limit is 100 MB). Save the sheet as CSV.');
@@ -28,29 +38,35 @@ async function readSheets(bytes: Uint8Array) {
       execArgv: [],
       resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB, maxYoungGenerationSizeMb: 8 },
     });
-    const [sheets] = await once(worker, 'message');
-    await worker.terminate();
-    return sheets as { name: string; rows: Cell[][] }[];
+    const [sheets] = await once(worker, 'message', { signal: AbortSignal.timeout(WORKER_TIME_MS) }).finally(() =>
+      worker.terminate(),
+    );
+    return sheets as Sheet[];
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge() : notATable();
+    const { code } = error as NodeJS.ErrnoException;
+    throw code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR' ? tooLarge() : notATable();
   }
 }
 
-async function collect(rows: Cell[][]) {
+async function collect(rows: Sheet['rows']) {
   const collector = new RowCollector();
-  for (const cells of rows) {
-    collector.add(cells);
-    if (collector.count % 2000 === 0) await breathe();
+  for (const [position, json] of rows.entries()) {
+    const { row, cells } = JSON.parse(json) as { row: number; cells: WorkbookCell[] };
+    collector.add(
+      cells.map((cell) => (typeof cell === 'object' ? readFormatted(cell) : cell)),
+      row,
+    );
+    if (position % 2000 === 0) await breathe();
   }
   return collector.rows;
 }
 
-/** The sheet that is named or, with no name, the one with the most known columns. */
+/** The sheet that is named or, with no name, the visible one with the most known columns. */
 export async function readWorkbook(fields: Field[], bytes: Uint8Array, sheetName?: string) {
   const sheets = await readSheets(bytes);
   const candidates = [];
-  for (const { name, rows } of sheets.filter((sheet) => !sheetName || sheet.name === sheetName)) {
+  for (const { name, rows } of sheets.filter((sheet) => (sheetName ? sheet.name === sheetName : !sheet.isHidden))) {
     const collected = await collect(rows);
     candidates.push({ name, collected, known: collected.length > 0 ? findHeader(fields, collected).known : -1 });
   }

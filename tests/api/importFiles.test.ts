@@ -110,11 +110,79 @@ describe('no silent misread', () => {
     ['A,Bolt,1,50', 'more cells than there are columns'],
     ['4.00638E+12,Bolt,5', 'has lost digits in a spreadsheet'],
     ['A,#REF!,5', 'is a spreadsheet error'],
+    ['A,#N/A,5', 'is a spreadsheet error'],
     ['A,Bolt,-5', 'Unit price cannot be negative'],
     ['78,Total,2220.21', 'a row of totals'],
   ])('the row %s is refused', async (row, reason) => {
     const { outlook } = await preview('products', `SKU,Name,Price\n${row}`);
     expect(outlook.problems).toEqual([{ row: 2, reason: expect.stringContaining(reason) }]);
+  });
+});
+
+describe('a workbook is read as its sheet shows it', () => {
+  const product = (sku, price) =>
+    preview(
+      'products',
+      workbookOf({
+        A: rowsXml([
+          ['SKU', 'Name', 'Price'],
+          [sku, 'Bolt', price],
+        ]),
+      }),
+    );
+
+  test.each([
+    [{ value: 301234, format: '0000000' }, '0301234'],
+    [{ value: 497111234567, format: '\\+0' }, '+497111234567'],
+    [{ value: 2125550100, format: '(###) ###-####' }, '(212) 555-0100'],
+    [{ value: 1234567, format: '00\\/000000' }, '01/234567'],
+    [{ value: 301234, format: '"0"General' }, '0301234'],
+    [{ value: 4006381333931, format: '@' }, '4006381333931'],
+    [4006381333931, '4006381333931'],
+    [{ value: 4006381333931, format: '0.00E+00' }, '4006381333931'],
+    [{ value: 4006381333931, format: '0.00' }, '4006381333931'],
+    [{ value: 1234, format: '#,##0' }, '1234'],
+    [{ type: 'str', xml: '<f>"B-"&amp;2</f><v>B-2</v>' }, 'B-2'],
+  ])('the code %j is %s', async (sku, read) => {
+    expect(rowsOf(await product(sku, 1))).toMatchObject([{ SKU: read }]);
+  });
+
+  test.each([
+    [{ value: 1.234, format: '0' }, '1.234'],
+    [{ value: 1234, format: '0' }, '1234'],
+    [{ value: 1234.567, format: '"$"#,##0.00' }, '1234.567'],
+    [{ xml: '<f>0.1+0.2</f><v>0.30000000000000004</v>' }, '0.3'],
+    [{ xml: '<f>1-1</f><v>0</v>' }, '0'],
+  ])('the price %j is %s', async (price, read) => {
+    expect(rowsOf(await product('A', price))).toMatchObject([{ 'Unit price': read }]);
+  });
+
+  test.each([
+    ['A', { type: 'e', xml: '<f>NA()</f><v>#N/A</v>' }, '"#N/A" is a spreadsheet error'],
+    [{ type: 'e', xml: '<v>#REF!</v>' }, 1, '"#REF!" is a spreadsheet error'],
+    ['A', { xml: '<f>1+1</f><v></v>' }, 'a formula with no result yet'],
+    ['A', { value: 0.155, format: '0%' }, '"15.5%" is not a number'],
+    ['A', { value: 5, format: '#,##0.00\\ [$€-407]' }, 'This row is in EUR'],
+    [{ value: 1234567890123450, format: '0' }, 1, 'has lost digits'],
+  ])('%j at %j is refused', async (sku, price, reason) => {
+    expect((await product(sku, price)).outlook.problems).toEqual([{ row: 2, reason: expect.stringContaining(reason) }]);
+  });
+
+  test('with dates from 1904, a merged title, a merged customer and a hidden sheet', async () => {
+    const header = ['Customer', 'Deal', 'Close date'];
+    const sheets = {
+      Old: rowsXml([
+        [...header, 'Amount'],
+        ['Stale', 'Old deal'],
+      ]),
+      Deals: rowsXml([['Pipeline'], header, ['Acme', 'A', { value: 45_018, format: 'yyyy-mm-dd' }], ['', 'B']]),
+    };
+    const file = workbookOf(sheets, { hidden: 'Old', date1904: true, merged: ['A1:C1', 'A3:A4'] });
+    expect(rowsOf(await preview('deals', file))).toEqual([
+      { Customer: 'Acme', Deal: 'A', 'Expected close': '2027-04-03' },
+      { Customer: 'Acme', Deal: 'B' },
+    ]);
+    expect(rowsOf(await preview('deals', file, {}, { sheet: 'Old' }))).toMatchObject([{ Customer: 'Stale' }]);
   });
 });
 
@@ -129,11 +197,12 @@ describe('a file is refused with its cause, and nothing is saved', () => {
       () => workbookOf({ A: ' '.repeat(101 * 1024 * 1024) }),
       'too large once unpacked',
     ],
-    ['a workbook of empty cells', () => workbookOf({ A: farCorner }), 'too large once unpacked'],
+    ['a workbook of empty cells', () => workbookOf({ A: farCorner }), 'Row 900000 has more than 500 columns'],
     ['a cut-off workbook', () => workbookOf({ A: '' }).subarray(0, 200), 'not a table'],
     ['an old workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as .xlsx or CSV'],
     ['a picture', () => Buffer.from('89504e470d0a1a0a', 'hex'), 'not UTF-8 text or an Excel workbook'],
     ['another encoding', () => Buffer.from('Company\nCafé', 'latin1'), 'not UTF-8 text'],
+    ['UTF-16 with no byte-order mark', () => Buffer.from('Company\nČech', 'utf16le'), 'not UTF-8 text'],
     ['JSON', () => '[{"company": "Acme", "phone": "1"}]', 'not a table'],
     ['prose', () => 'Dear all\nSee you soon', 'not a table'],
     ['nothing', () => '', 'empty'],
