@@ -106,7 +106,7 @@ test('nothing comes to a deactivated user, whichever of her records it is made f
     ({ id }) => ![account.id, revised.id, accepted.id].includes(id),
   );
   expect(made.map(({ ownerId }) => ownerId)).toEqual(Array(5).fill(manager.id));
-  expect(activities).toMatchObject([{ id: task.id, userId: manager.id, relatedId: conversion.accountId }]);
+  expect(activities).toMatchObject([{ id: task.id, userId: manager.id, relatedId: conversion.dealId }]);
 
   for (const refused of [
     item('accounts', { merge: { id: twin.id } }, account.id),
