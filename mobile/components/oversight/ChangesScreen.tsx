@@ -45,7 +45,7 @@ export function ChangesScreen() {
       const row = {
         icon: ICONS[step],
         label: t(`oversight.changes.steps.${step}`),
-        detail: t('reports.deals', { count }),
+        detail: t('common.counts.deals', { count }),
         value: sign + money.exact(amount),
         tone,
         onPress: records('step', { part: step }),

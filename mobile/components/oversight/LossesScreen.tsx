@@ -31,7 +31,7 @@ export function LossesScreen() {
                 label: reason,
                 size: Number(amount),
                 text: money.short(amount),
-                spoken: dotted(money.exact(amount), t('reports.deals', { count })),
+                spoken: dotted(money.exact(amount), t('common.counts.deals', { count })),
                 onPress: records('lost', { part: reason }),
               }))}
             />
@@ -41,7 +41,7 @@ export function LossesScreen() {
               <FigureRow
                 icon="x"
                 label={t('oversight.losses.all')}
-                detail={t('reports.deals', ended.lost)}
+                detail={t('common.counts.deals', ended.lost)}
                 value={money.exact(ended.lost.amount)}
                 onPress={records('lost')}
               />

@@ -27,7 +27,7 @@ function Preview({ moving }: { moving: Moving | undefined }) {
         {t('oversight.reassign.moves')}
       </Text>
       {kinds.map((kind) => (
-        <Text key={kind}>{t(`oversight.reassign.${kind}`, { count: moving?.[kind] ?? 0 })}</Text>
+        <Text key={kind}>{t(`common.counts.${kind}`, { count: moving?.[kind] ?? 0 })}</Text>
       ))}
       {kinds.length === 0 && <Text>{t(moving ? 'oversight.reassign.nothing' : 'common.loading')}</Text>}
     </View>

@@ -62,7 +62,9 @@ function Total({ slice }: { slice: Slice }) {
   return (
     <View className="mx-4 mb-3 flex-row flex-wrap justify-between gap-x-3 rounded-2xl bg-panel px-4 py-3">
       <Text strong tone="brand-deep">
-        {amount ? dotted(t('reports.deals', { count }), money.exact(amount)) : t('reports.records.count', { count })}
+        {amount
+          ? dotted(t('common.counts.deals', { count }), money.exact(amount))
+          : t('reports.records.count', { count })}
       </Text>
       {weighted && <Text tone="brand-deep">{t('reports.records.weighted', { amount: money.exact(weighted) })}</Text>}
     </View>

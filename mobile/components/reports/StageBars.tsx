@@ -16,7 +16,7 @@ export function StageBars({ lens, pipeline }: { lens: Lens; pipeline: Dashboard[
           label: name,
           size: Number(amount),
           text: money.short(amount),
-          spoken: dotted(money.exact(amount), t('reports.deals', { count })),
+          spoken: dotted(money.exact(amount), t('common.counts.deals', { count })),
           onPress: records('open', { part: stageId }),
         }))}
       />

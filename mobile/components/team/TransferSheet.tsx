@@ -22,7 +22,7 @@ export function TransferSheet({ user, deactivates, onClose }: { user: User; deac
   const counts = useQuery(countOpenWork, { userId: user.id });
   const { form, submit } = useForm(transferInput, { transferToId: null });
   const kinds = (Object.keys(counts ?? {}) as (keyof NonNullable<typeof counts>)[]).filter((kind) => counts?.[kind]);
-  const summary = dotted(...kinds.map((kind) => t(`team.work.${kind}`, { count: counts?.[kind] })));
+  const summary = dotted(...kinds.map((kind) => t(`common.counts.${kind}`, { count: counts?.[kind] })));
   const colleagues = activeTeam(viewer).filter(({ id }) => id !== user.id);
   const action = deactivates ? 'deactivate' : 'transfer';
   const confirm = submit(async ({ transferToId }) => {

@@ -49,4 +49,18 @@ export const common = {
   roles: { rep: 'Rep', manager: 'Manager', admin: 'Admin' },
   periods: { week: 'Week', month: 'Month', quarter: 'Quarter' },
   activityTypes: { call: 'Call', visit: 'Visit', email: 'E-mail', note: 'Note', task: 'Task', meeting: 'Meeting' },
+  counts: {
+    leads_one: '{{count}} lead',
+    leads_other: '{{count}} leads',
+    accounts_one: '{{count}} customer',
+    accounts_other: '{{count}} customers',
+    deals_one: '{{count}} deal',
+    deals_other: '{{count}} deals',
+    quotes_one: '{{count}} quote',
+    quotes_other: '{{count}} quotes',
+    cases_one: '{{count}} case',
+    cases_other: '{{count}} cases',
+    tasks_one: '{{count}} open task',
+    tasks_other: '{{count}} open tasks',
+  },
 } as const;

@@ -92,7 +92,7 @@ export const deals = {
   days_other: '{{count}} days',
   soFar: '{{time}} so far',
   timeline: 'Timeline',
-  changeHistory: 'Change history',
+  changeHistory: 'Field history',
   deleted: 'Deal deleted',
   isDeleted: 'This deal was deleted.',
 

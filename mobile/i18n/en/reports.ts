@@ -18,8 +18,6 @@ export const reports = {
   cases: 'Open cases by priority',
   conversion: 'Conversion rate',
   converted: '{{converted}} of {{created}} new leads converted',
-  deals_one: '{{count}} deal',
-  deals_other: '{{count}} deals',
   records: {
     count_one: '{{count}} record',
     count_other: '{{count}} records',

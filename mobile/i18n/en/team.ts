@@ -53,18 +53,4 @@ export const team = {
   openWork: 'Open work',
   heir: 'Who takes over',
   chooseHeir: 'Choose who takes over the open work',
-  work: {
-    leads_one: '{{count}} lead',
-    leads_other: '{{count}} leads',
-    accounts_one: '{{count}} customer',
-    accounts_other: '{{count}} customers',
-    deals_one: '{{count}} deal',
-    deals_other: '{{count}} deals',
-    quotes_one: '{{count}} quote',
-    quotes_other: '{{count}} quotes',
-    cases_one: '{{count}} case',
-    cases_other: '{{count}} cases',
-    tasks_one: '{{count}} task',
-    tasks_other: '{{count}} tasks',
-  },
 } as const;
