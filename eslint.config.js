@@ -52,6 +52,20 @@ export default defineConfig(
     ),
   },
   {
+    files: ['mobile/components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ScrollView|FlashList)$/]:not(:has(> JSXAttribute[name.name=keyboardShouldPersistTaps]))',
+          message:
+            'Without keyboardShouldPersistTaps a phone spends a tap on closing the keyboard, even in a sheet opened from here.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/data/**'],
     rules: forbid(
       'The data layer also runs in Node, for the sync simulation.',

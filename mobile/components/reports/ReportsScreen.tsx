@@ -62,7 +62,7 @@ function Charts({ report }: { report: Dashboard }) {
     onPress: records('leadsCreated', { offset: OFFSETS[when] }),
   }));
   return (
-    <ScrollView contentContainerClassName="gap-3 px-4 pb-6 pt-1">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-6 pt-1">
       <StageBars lens={{ period, scope }} pipeline={report.pipeline} />
       <ChartCard title={t('reports.won')}>
         <Columns columns={wonColumns} />

@@ -42,7 +42,7 @@ function Figure({ row, draft, field, places = 0, className, before, after }: Fig
             selectTextOnFocus
             maxLength={24}
             onBlur={draft.saveSoon.flush}
-            className={`min-h-11 w-0 grow font-regular text-base text-ink web:outline-brand ${before ? 'rounded-lg px-0 text-center' : 'rounded-3xl px-3'}`}
+            className={`min-h-11 w-0 grow font-regular text-[16px] text-ink web:leading-6 web:outline-brand ${before ? 'rounded-lg px-0 text-center' : 'rounded-3xl px-3'}`}
             {...text}
           />
           {after}
