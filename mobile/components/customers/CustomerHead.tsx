@@ -21,7 +21,7 @@ function Reminder({ icon, text, onPress }: { icon: IconName; text: string; onPre
   const content = (
     <>
       <Icon name={icon} size={16} />
-      <Text size="small" numberOfLines={2} className="flex-1">
+      <Text size="small" numberOfLines={2} className="min-w-0 flex-1">
         {text}
       </Text>
     </>

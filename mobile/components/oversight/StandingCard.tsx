@@ -7,6 +7,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { dotted, formatDayAndTime, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { isTextLarge } from '../../theme/textSize';
 import { Avatar } from '../common/Avatar';
 import { Pill } from '../common/Pill';
 import { ProgressBar } from '../common/ProgressBar';
@@ -42,8 +43,11 @@ export const StandingCard = memo(function StandingCard({
   const wonText = t('oversight.target.won', { amount: money.exact(won) });
   return (
     <View className="rounded-2xl border border-line bg-white px-4 pb-1 pt-3">
-      <View className="flex-row items-center gap-2">
-        <Tap onPress={() => navigation.navigate('Rep', { id })} className="flex-1 flex-row items-center gap-3">
+      <View className={isTextLarge() ? 'items-start' : 'flex-row items-center gap-2'}>
+        <Tap
+          onPress={() => navigation.navigate('Rep', { id })}
+          className={`flex-row items-center gap-3 ${isTextLarge() ? 'w-full' : 'flex-1'}`}
+        >
           <Avatar name={name} />
           <View className="flex-1">
             <Text strong numberOfLines={2}>

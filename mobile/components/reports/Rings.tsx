@@ -23,7 +23,7 @@ interface Ring {
 /** Shares of a whole, side by side. Each is one labelled button. */
 export function Rings({ rings }: { rings: Ring[] }) {
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row gap-4">
       {rings.map(({ key, label, share, text, detail, onPress }) => (
         <Tap
           key={key}
