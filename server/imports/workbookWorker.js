@@ -8,11 +8,19 @@ import { unzipSync } from 'fflate';
 const WORKBOOK_PART = /^(?!META-INF).*\.(xml|rels)$/i;
 const LAST_COLUMN = 16_383;
 
+/** Of a cell's plain text followed by formatted runs, SheetJS keeps only the first. This makes that a run too. */
+function withRunsOnly(xml) {
+  if (!xml.includes('</t><r>')) return xml;
+  return Buffer.from(xml.toString().replace(/<(si|is)>(<t\b[^<>]*>[^<]*<\/t>)(?=<r>)/g, '<$1><r>$2</r>'));
+}
+
 /** fflate gives each part only the room that it declares, which SheetJS's own unpacking does not. */
 function unpacked(bytes) {
   const archive = CFB.utils.cfb_new();
   for (const [name, part] of Object.entries(unzipSync(bytes, { filter: ({ name }) => WORKBOOK_PART.test(name) })))
-    CFB.utils.cfb_add(archive, name, Buffer.from(part.buffer, part.byteOffset, part.length), { unsafe: true });
+    CFB.utils.cfb_add(archive, name, withRunsOnly(Buffer.from(part.buffer, part.byteOffset, part.length)), {
+      unsafe: true,
+    });
   return archive;
 }
 

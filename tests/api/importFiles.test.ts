@@ -143,6 +143,7 @@ describe('a workbook is read as its sheet shows it', () => {
     [{ value: 4006381333931, format: '0.00' }, '4006381333931'],
     [{ value: 1234, format: '#,##0' }, '1234'],
     [{ type: 'str', xml: '<f>"B-"&amp;2</f><v>B-2</v>' }, 'B-2'],
+    [{ type: 'inlineStr', xml: '<is><t>B-</t><r><rPr><b/></rPr><t>2</t></r></is>' }, 'B-2'],
   ])('the code %j is %s', async (sku, read) => {
     expect(rowsOf(await product(sku, 1))).toMatchObject([{ SKU: read }]);
   });

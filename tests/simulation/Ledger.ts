@@ -33,16 +33,23 @@ export class Ledger {
   check(tables, count) {
     const { fieldChanges, ...records } = tables;
     const history = [...fieldChanges.values()];
+    const mergeable = [...records.leads.values(), ...records.accounts.values()];
+    const mergedInto = (id) =>
+      mergeable.reduce((sum, row) => sum + (row.mergedIntoId === id ? 1 + mergedInto(row.id) : 0), 0);
     const standing = new Set(tokensIn(Object.values(records).map((rows) => [...rows.values()])));
     const remembered = new Set(tokensIn(history));
     for (const { token, table, id, replaces } of this.typed) {
       const entries = history.filter(({ toValue }) => toValue === token);
-      // A merge that takes a value notes it, and brings along the duplicate's own entry, which is told apart by its time.
-      const places = entries.map(
-        ({ recordId, field, fromDuplicate, at }) => `${recordId} ${field} ${fromDuplicate && at}`,
-      );
-      if (!this.resent.has(token))
-        assert.equal(new Set(places).size, places.length, `Applied twice: ${token} is in history more than once`);
+      for (const { recordId, field, fromDuplicate } of this.resent.has(token) ? [] : entries) {
+        const alike = entries.filter(
+          (each) => each.recordId === recordId && each.field === field && each.fromDuplicate === fromDuplicate,
+        );
+        // Each record that was merged in brings its own entry along.
+        assert(
+          alike.length <= (fromDuplicate ? mergedInto(recordId) : 1),
+          `Applied twice: ${token} is in history more than once`,
+        );
+      }
       const fate = standing.has(token) ? 'stands' : remembered.has(token) ? 'is in history' : 'failed';
       if (fate === 'failed') assert(this.shownAsFailed.has(token), `Lost: ${token} on ${table} ${id}`);
       count(`edit ${fate}`);
