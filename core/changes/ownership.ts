@@ -1,3 +1,4 @@
+import { recordName } from '../database/names';
 import type { AnyRow, Row, TableName } from '../database/tables';
 import type { Change } from './Change';
 import { filing } from './filing';
@@ -38,7 +39,7 @@ export async function handOver<T extends OwnedTable>(
 export async function tellNewOwner({ viewer: { user }, authority }: Change, table: TableName, row: AnyRow) {
   if (row.ownerId === user.id) return;
   const { noun } = filing[table];
-  const name = String(row.title ?? row.name ?? row.company ?? row.subject ?? row.number ?? '');
+  const name = recordName(table as OwnedTable, row);
   await authority?.notify([row.ownerId as string], {
     title: `${user.name} gave you a ${noun}`,
     body: name,

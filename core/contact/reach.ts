@@ -1,3 +1,4 @@
+import { contactsOf } from '../accounts/contactQueries';
 import { relatedTables, type RelatedType } from '../activities/schema';
 import { findRecord, inTeam, type Reading } from '../database/reading';
 import type { Row } from '../database/tables';
@@ -60,13 +61,8 @@ async function reachCustomer(reading: Reading, id: string, link: Link | null = n
   const account = await findRecord(reading, { table: 'accounts', id });
   if (!account) return null;
   if (account.mergedIntoId) return reachCustomer(reading, account.mergedIntoId, link);
-  const contacts = await reading.db
-    .selectFrom('contacts')
+  const contacts = await contactsOf(reading, id)
     .select(['id', 'name', 'phone', 'mobile', 'email', 'doNotContact'])
-    .where('accountId', '=', id)
-    .where('deletedAt', 'is', null)
-    .orderBy('isPrimary', 'desc')
-    .orderBy('search')
     .execute();
   const people = contacts.flatMap((contact) =>
     recipientsOf({ ...contact, doNotContact: contact.doNotContact === 1 }, contact.name, contact.id),

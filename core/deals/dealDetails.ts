@@ -19,15 +19,3 @@ export async function stageHistory({ db, org, stages, now }: Reading, { dealId }
     return { id, stage, userId, at, days };
   });
 }
-
-/** The people at a customer whom a deal can name. */
-export const contactChoices = ({ db, org }: Reading, { accountId }: { accountId: string }) =>
-  db
-    .selectFrom('contacts')
-    .select(['id', 'name'])
-    .where('orgId', '=', org.id)
-    .where('accountId', '=', accountId)
-    .where('deletedAt', 'is', null)
-    .orderBy('isPrimary', 'desc')
-    .orderBy('search')
-    .execute();

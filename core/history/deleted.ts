@@ -1,18 +1,9 @@
 import { sql, type Expression } from 'kysely';
+import { nameColumns, type NamedTable } from '../database/names';
 import { inTeam, type Page, type Reading } from '../database/reading';
 
-const NAME_COLUMNS = {
-  leads: 'company',
-  accounts: 'name',
-  contacts: 'name',
-  deals: 'title',
-  quotes: 'number',
-  cases: 'subject',
-  activities: 'title',
-};
-
-export type RestorableTable = keyof typeof NAME_COLUMNS;
-export const restorableTables = Object.keys(NAME_COLUMNS) as RestorableTable[];
+export type RestorableTable = NamedTable;
+export const restorableTables = Object.keys(nameColumns) as RestorableTable[];
 
 export interface DeletedRecord {
   id: string;
@@ -29,7 +20,7 @@ function mayRestore(reading: Reading, table: RestorableTable): Expression<unknow
 
 function deletedIn(reading: Reading, table: RestorableTable) {
   const standsAlone = table === 'leads' || table === 'accounts';
-  return sql`select r.id, ${sql.lit(table)} as "table", r.${sql.id(NAME_COLUMNS[table])} as name, r."deletedAt",
+  return sql`select r.id, ${sql.lit(table)} as "table", r.${sql.id(nameColumns[table])} as name, r."deletedAt",
       ${standsAlone ? sql`cast(null as text)` : sql`a.name`} as customer
     from ${sql.table(table)} r ${standsAlone ? sql`` : sql`left join accounts a on a.id = r."accountId"`}
     where r."deletedAt" is not null and r."deletedWith" is null and r."orgId" || '' = ${reading.org.id}

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { contactsOf } from '../accounts/contactQueries';
 import { countRows, inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
 import { emailKey, nameKey } from '../text/search';
 import { openLeadStatuses, type leadSources, type LeadStatus } from './schema';
@@ -69,15 +70,10 @@ export const hasLeads = async (reading: Reading) =>
 
 /** The customer's contact who is this person: the one with her e-mail, or with her name and no other e-mail. */
 export async function findKnownContact(
-  { db }: Reading,
+  reading: Reading,
   { accountId, name, email }: { accountId: string; name: string; email: string | null },
 ) {
-  const contacts = await db
-    .selectFrom('contacts')
-    .select(['id', 'name', 'emailKey'])
-    .where('accountId', '=', accountId)
-    .where('deletedAt', 'is', null)
-    .execute();
+  const contacts = await contactsOf(reading, accountId).select(['id', 'name', 'emailKey']).execute();
   const key = emailKey(email);
   return (
     contacts.find((contact) => key !== null && contact.emailKey === key) ??

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { contactChoices } from '../accounts/contactQueries';
 import { decodeRow } from '../database/codec';
 import { countRows, inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
 import { sumAmounts } from '../money/amounts';
@@ -141,15 +142,9 @@ export const purchasesOf = async (reading: Reading, customer: { accountId: strin
   (await allPurchasesOf(reading, customer)).slice(offset, offset + limit);
 
 /** The contacts and deals that a quote for this customer can name. The primary contact comes first. */
-export async function linkChoicesOf({ db, team }: Reading, { accountId }: { accountId: string }) {
-  const contacts = await db
-    .selectFrom('contacts')
-    .select(['id', 'name'])
-    .where('accountId', '=', accountId)
-    .where('deletedAt', 'is', null)
-    .orderBy('isPrimary', 'desc')
-    .orderBy('search')
-    .execute();
+export async function linkChoicesOf(reading: Reading, { accountId }: { accountId: string }) {
+  const { db, team } = reading;
+  const contacts = await contactChoices(reading, { accountId });
   const deals = await db
     .selectFrom('deals')
     .select(['id', 'title', 'ownerId', 'closedAt'])

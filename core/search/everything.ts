@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { nameColumns } from '../database/names';
 import { matchesSearch, type Page, type Reading } from '../database/reading';
 import { untyped } from '../database/rows';
 
@@ -23,19 +24,18 @@ const none = sql`null`;
 const underCustomer = { detail: customerName, accountId: sql`r."accountId"`, phone: none };
 
 const SHOWN = {
-  accounts: { title: 'name', detail: sql`r.industry`, accountId: none, phone: sql`r.phone` },
-  contacts: { title: 'name', ...underCustomer, phone: sql`coalesce(r.mobile, r.phone)` },
-  leads: { title: 'company', detail: sql`r."contactName"`, accountId: none, phone: sql`r.phone` },
-  deals: { title: 'title', ...underCustomer },
-  quotes: { title: 'number', ...underCustomer },
+  accounts: { detail: sql`r.industry`, accountId: none, phone: sql`r.phone` },
+  contacts: { ...underCustomer, phone: sql`coalesce(r.mobile, r.phone)` },
+  leads: { detail: sql`r."contactName"`, accountId: none, phone: sql`r.phone` },
+  deals: underCustomer,
+  quotes: underCustomer,
 };
 
 async function searchTable({ db, org }: Reading, table: SearchedTable, search: string, { limit, offset }: Page) {
-  const { title, ...columns } = SHOWN[table];
   const hits = await untyped(db)
     .selectFrom<string>(`${table} as r`)
-    .select([sql`r.id`.as('id'), sql.ref(`r.${title}`).as('title')])
-    .select(Object.entries(columns).map(([name, value]) => value.as(name)))
+    .select([sql`r.id`.as('id'), sql.ref(`r.${nameColumns[table]}`).as('title')])
+    .select(Object.entries(SHOWN[table]).map(([name, value]) => value.as(name)))
     // Only leads have an index that holds their search text. Elsewhere a plain scan is quicker than the organisation's.
     .where(table === 'leads' ? sql`r."orgId"` : sql`r."orgId" || ''`, '=', org.id)
     .where(matchesSearch('r.search', search))

@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
+import { nameColumns } from '../database/names';
 import { inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
 import { untyped } from '../database/rows';
-import type { AnyRow } from '../database/tables';
-
-const NAME_COLUMNS = { leads: 'company', accounts: 'name', deals: 'title', cases: 'subject' } as const;
 
 const customerOf = (table: string) =>
   sql`(select accounts.name from accounts where accounts.id = ${sql.ref(`${table}.accountId`)})`;
@@ -16,9 +14,7 @@ const DETAILS = {
   cases: customerOf('cases'),
 };
 
-export type PickableTable = keyof typeof NAME_COLUMNS;
-
-export const recordName = (table: PickableTable, row: AnyRow) => row[NAME_COLUMNS[table]] as string;
+export type PickableTable = keyof typeof DETAILS;
 
 /** The team's records of one table, by name, for a form to link to. A converted lead is picked as its customer. */
 export function listPickable(
@@ -28,7 +24,7 @@ export function listPickable(
 ) {
   return untyped(reading.db)
     .selectFrom<string>(table)
-    .select([sql.ref<string>('id').as('id'), sql.ref<string>(NAME_COLUMNS[table]).as('name')])
+    .select([sql.ref<string>('id').as('id'), sql.ref<string>(nameColumns[table]).as('name')])
     .select(sql<string | null>`${DETAILS[table]}`.as('detail'))
     .where('orgId', '=', reading.org.id)
     .where('deletedAt', 'is', null)

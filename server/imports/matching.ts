@@ -1,5 +1,6 @@
 import { invalid } from '@sales-crm/core/changes/refusal';
 import { decodeRow } from '@sales-crm/core/database/codec';
+import { nameColumns } from '@sales-crm/core/database/names';
 import { runPrepared } from '@sales-crm/core/database/prepared';
 import { RowStore, untyped } from '@sales-crm/core/database/rows';
 import type { AnyRow, Database, TableName } from '@sales-crm/core/database/tables';
@@ -13,7 +14,6 @@ import type { Fields } from './drafts';
 
 type Owned = Exclude<ImportKind, 'products'>;
 
-const NAME_COLUMNS = { leads: 'company', accounts: 'name', deals: 'title' };
 const RECORD_ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const ROW_NUMBER = /^\d{1,5}$/;
 
@@ -93,7 +93,7 @@ export class Matcher {
     if (!sourceId) return undefined;
     const own = RECORD_ID.test(sourceId) ? await this.store.where(table, 'id', sourceId) : [];
     const all = await this.live(table, [...own, ...(await this.store.where(table, 'sourceId', sourceId))]);
-    const column = NAME_COLUMNS[table];
+    const column = nameColumns[table];
     const resembles = (record: AnyRow) =>
       agree(record[column], fields[column]) ||
       (fields.email && record.emailKey === emailKey(textOf(fields.email))) ||

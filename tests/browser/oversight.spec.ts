@@ -214,7 +214,7 @@ test('a review on a train: targets, forecast, changes, losses and a rep’s page
   await app.open(`rep/${firm.rep.id}`);
   await app.tap('Reassign');
   await app.sees('1 lead', '1 customer', '1 deal', '1 case', '2 open tasks');
-  await app.field('New owner').selectOption({ label: 'Rep South' });
+  await app.field('Who takes over').selectOption({ label: 'Rep South' });
   await app.tap('Reassign');
   await app.sees('Nothing needs attention.');
   expect(await inboxOf(firm.colleague)).toHaveLength(1);

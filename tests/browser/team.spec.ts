@@ -72,7 +72,7 @@ test('a deactivated rep’s phone is wiped, and her unsent edit goes through on 
   await admin.shot('team-list');
   await admin.tap(/^Rep North/);
   await admin.tap('Deactivate');
-  await admin.sees('1 lead · 1 customer');
+  await admin.sees('1 lead', '1 customer');
   await admin.tap('Deactivate');
   await admin.sees('Choose who takes over the open work');
   await admin.field('Who takes over').selectOption({ label: 'Rep South' });

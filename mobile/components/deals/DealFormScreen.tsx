@@ -1,7 +1,7 @@
+import { contactChoices } from '@sales-crm/core/accounts/contactQueries';
 import * as inputs from '@sales-crm/core/changes/inputs';
 import type { Row } from '@sales-crm/core/database/tables';
 import { defaultCloseDate } from '@sales-crm/core/deals/dealChanges';
-import { contactChoices } from '@sales-crm/core/deals/dealDetails';
 import { dealInput } from '@sales-crm/core/deals/schema';
 import { firstStage, stagesOfKind } from '@sales-crm/core/deals/stageMoves';
 import { activeTeam } from '@sales-crm/core/team/directory';

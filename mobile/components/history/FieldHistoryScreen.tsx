@@ -1,6 +1,6 @@
 import type { CustomisableTable } from '@sales-crm/core/customFields/schema';
+import { recordName } from '@sales-crm/core/database/names';
 import { changedFieldsOf, listFieldHistory } from '@sales-crm/core/history/fieldHistory';
-import { recordName } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
 import type { ScreenProps } from '../../app/routes';
 import { dotted, formatDayAndTime } from '../../i18n/format';

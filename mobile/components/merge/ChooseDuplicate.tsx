@@ -1,7 +1,8 @@
+import { recordName } from '@sales-crm/core/database/names';
 import type { Row } from '@sales-crm/core/database/tables';
 import { findDuplicates } from '@sales-crm/core/leads/duplicates';
 import type { MergeTable } from '@sales-crm/core/merge/fields';
-import { listPickable, recordName } from '@sales-crm/core/search/pickable';
+import { listPickable } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { t } from '../../i18n/i18n';

@@ -1,6 +1,6 @@
+import { recordName } from '@sales-crm/core/database/names';
 import type { Row } from '@sales-crm/core/database/tables';
 import { conflictingFields, valueOf, type MergeTable } from '@sales-crm/core/merge/fields';
-import { recordName } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../app/routes';

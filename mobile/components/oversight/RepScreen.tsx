@@ -27,16 +27,17 @@ import { ListedRow } from '../reports/ListedRow';
 import { PeriodChips } from '../reports/PeriodChips';
 import { Unavailable } from '../reports/Unavailable';
 import { useOpenListed } from '../reports/useOpenListed';
+import { TransferSheet } from '../team/TransferSheet';
 import { ApprovalsCallout, Attention } from './Attention';
 import { useLens } from './LensChips';
 import { OutcomeFigures } from './OutcomeFigures';
-import { ReassignSheet } from './ReassignSheet';
 import { syncText } from './StandingCard';
 import { TargetBar } from './TargetPanel';
 
 const views = (['overview', 'board'] as const).map((value) => ({ value, label: t(`oversight.rep.${value}`) }));
 
-function Actions({ person: { id, name, phone, active }, lens }: { person: User; lens: Lens }) {
+function Actions({ person, lens }: { person: User; lens: Lens }) {
+  const { id, name, phone, active } = person;
   const navigation = useNavigation();
   const records = useRecordsOf(lens);
   const [isReassigning, setReassigning] = useState(false);
@@ -56,7 +57,7 @@ function Actions({ person: { id, name, phone, active }, lens }: { person: User; 
           { label: t('oversight.rep.reassign'), icon: 'repeat', onPress: () => setReassigning(true) },
         ]}
       />
-      {isReassigning && <ReassignSheet table="users" ids={[id]} onClose={() => setReassigning(false)} />}
+      {isReassigning && <TransferSheet user={person} onClose={() => setReassigning(false)} />}
     </>
   );
 }

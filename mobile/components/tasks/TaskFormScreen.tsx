@@ -1,6 +1,6 @@
 import { relatedTables, taskInput } from '@sales-crm/core/activities/schema';
+import { recordName } from '@sales-crm/core/database/names';
 import type { Row } from '@sales-crm/core/database/tables';
-import { recordName } from '@sales-crm/core/search/pickable';
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useEffect } from 'react';

@@ -80,7 +80,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
       footer={<Button label={t('team.invite')} icon="user-plus" onPress={() => setInviting(true)} />}
     >
       <PagedList
-        list={{ rows, loadMore() {} }}
+        list={{ rows }}
         header={header}
         empty={<NoMatches />}
         renderRow={(user) => <MemberRow user={user} onPress={() => navigation.navigate('Member', { id: user.id })} />}

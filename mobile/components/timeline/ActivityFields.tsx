@@ -1,5 +1,5 @@
+import { contactChoices } from '@sales-crm/core/accounts/contactQueries';
 import { outcomesOf } from '@sales-crm/core/contact/outcome';
-import { contactChoices } from '@sales-crm/core/deals/dealDetails';
 import { loggedTypes } from '@sales-crm/core/history/logging';
 import { useWatch } from 'react-hook-form';
 import { t } from '../../i18n/i18n';

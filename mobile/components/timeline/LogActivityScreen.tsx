@@ -1,7 +1,7 @@
 import { relatedTables, type RelatedType } from '@sales-crm/core/activities/schema';
 import { followUpTime } from '@sales-crm/core/contact/followUps';
+import { recordName } from '@sales-crm/core/database/names';
 import { logEdits, logInput } from '@sales-crm/core/history/logging';
-import { recordName } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../app/routes';

@@ -126,7 +126,6 @@ export const oversight = {
   },
   reassign: {
     title: 'Reassign',
-    allOf: 'Reassign {{name}}’s open work',
     to: 'New owner',
     moves: 'What moves',
     nothing: 'Nothing would move.',

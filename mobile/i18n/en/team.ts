@@ -44,13 +44,12 @@ export const team = {
     done: '{{name}} is deactivated',
   },
   transfer: {
-    row: 'Transfer open work',
-    title: 'Transfer the work of {{name}}',
+    row: 'Reassign open work',
+    title: 'Reassign {{name}}’s open work',
     body: 'Everything still open moves to one colleague, who is told. Closed deals keep their credit.',
-    button: 'Transfer',
-    done: 'The work of {{name}} is being transferred',
+    button: 'Reassign',
+    done: 'The work of {{name}} is being reassigned',
   },
-  openWork: 'Open work',
   heir: 'Who takes over',
   chooseHeir: 'Choose who takes over the open work',
 } as const;

@@ -1,4 +1,5 @@
-import { listPickable, recordName, type PickableTable } from '@sales-crm/core/search/pickable';
+import { recordName } from '@sales-crm/core/database/names';
+import { listPickable, type PickableTable } from '@sales-crm/core/search/pickable';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
