@@ -6,6 +6,7 @@ import { LocalStore } from '../data/LocalStore';
 import { readNote } from '../data/notes';
 import { openPhoneDatabase, type PhoneDatabase } from '../data/phoneTables';
 import { SyncLoop } from '../data/SyncLoop';
+import { forgetFiles } from '../device/leftFiles';
 import { claimDatabase } from '../device/soleUse';
 import { connectPhoneSqlite } from '../device/sqlite';
 import { vault } from '../device/vault';
@@ -45,6 +46,7 @@ async function leave({ wipe, notice }: { wipe: 'everything' | 'records' | 'nothi
   dispatch(queries.util.resetApiState());
   dispatch(syncSlice.actions.cleared());
   await showSignIn(notice);
+  forgetFiles();
 }
 
 function onSyncFailure(error: unknown) {

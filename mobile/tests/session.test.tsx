@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 import { Change } from '@sales-crm/core/changes/Change';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -64,6 +65,16 @@ test('signing out wipes records, edits and tokens, revokes the session, and reme
     expect.objectContaining({ url: '/auth/logout', data: { refreshToken: 'refresh' } }),
   );
   expect(reduxStore.getState().session.address).toBe(ADDRESS);
+});
+
+test('signing out deletes the files that were shared or imported, and no others', async () => {
+  await signInWithAnEdit();
+  const files = ['Q-1.pdf', 'Leads.csv', 'DocumentPicker/1.xlsx', 'font.ttf'].map(
+    (name) => new File(Paths.cache, name),
+  );
+  for (const file of files) file.create({ intermediates: true });
+  await signOut();
+  expect(files.filter(({ exists }) => exists).map(({ name }) => name)).toEqual(['font.ttf']);
 });
 
 test('a deactivated user’s phone drops its records and keeps her unsent edits', async () => {
