@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
 import { t } from '../../i18n/i18n';
-import { colors } from '../../theme/theme';
+import { EmptyPicture } from './EmptyPicture';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,13 +17,7 @@ export function EmptyState({ icon, title, hint, children }: Props) {
   return (
     <View className="items-center gap-3 px-6 py-8">
       <View aria-hidden className="h-28 w-40">
-        <Svg width={160} height={112}>
-          <Circle cx={80} cy={56} r={54} fill={colors.tint} />
-          <Rect x={30} y={22} width={100} height={30} rx={10} fill={colors.white} stroke={colors.panel} />
-          <Rect x={42} y={34} width={52} height={6} rx={3} fill={colors.panel} />
-          <Rect x={18} y={60} width={100} height={30} rx={10} fill={colors.white} stroke={colors.panel} />
-          <Rect x={30} y={72} width={40} height={6} rx={3} fill={colors.panel} />
-        </Svg>
+        <EmptyPicture />
         <View className="absolute bottom-2 right-4 h-12 w-12 items-center justify-center rounded-full bg-brand">
           <Icon name={icon} size={22} color="white" />
         </View>
