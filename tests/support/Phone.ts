@@ -85,7 +85,8 @@ export class Phone {
 
   /** Syncs as the app does on regaining a network, and waits until nothing is waiting. */
   async sync() {
-    const pulled = this.page.waitForResponse(/\/sync\b/);
+    // A pull that is already under way may have been answered before the caller's last change.
+    const pulled = this.page.waitForRequest(/\/sync\b/).then((request) => request.response());
     await this.page.evaluate("window.dispatchEvent(new Event('online'))");
     await pulled;
     await this.doesNotSee(/^\d+ waiting$/);
