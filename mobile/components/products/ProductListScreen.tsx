@@ -16,6 +16,7 @@ import { Pill } from '../common/Pill';
 import { SearchBox } from '../common/SearchBox';
 import { Text } from '../common/Text';
 import { ImportLink } from '../transfer/ImportLink';
+import { skuText } from './skuText';
 
 const activeOptions = [
   all,
@@ -54,7 +55,7 @@ export function ProductListScreen() {
         renderRow={(product) => (
           <RowCard
             title={product.name}
-            subtitle={product.sku}
+            subtitle={skuText(product.sku)}
             recordId={product.id}
             badge={
               <>

@@ -10,6 +10,7 @@ import { isTextLarge } from '../../theme/textSize';
 import { Button } from '../common/Button';
 import { Card, Detail } from '../common/Card';
 import { Heading, Text } from '../common/Text';
+import { skuText } from '../products/skuText';
 import { ApprovalFlag } from './ApprovalFlag';
 import { TotalsPanel } from './TotalsPanel';
 
@@ -28,7 +29,7 @@ function Line({ line, isFlagged }: { line: QuoteLine; isFlagged: boolean }) {
       {line.description ? <Text size="small">{line.description}</Text> : null}
       <Text size="small" tone="quiet">
         {dotted(
-          line.sku,
+          skuText(line.sku),
           t('quotes.lineFigures', { qty: formatNumber(line.qty), price: formatMoney(line.unitPrice, currency) }),
           line.discountPct !== '0' && t('quotes.percentOff', { pct: formatNumber(line.discountPct) }),
           line.listPrice !== line.unitPrice && t('quotes.listPrice', { price: formatMoney(line.listPrice, currency) }),

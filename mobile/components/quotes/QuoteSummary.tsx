@@ -9,6 +9,7 @@ import { useRecord, useViewer } from '../../store/hooks';
 import { quoteDate, takeStep } from '../../store/quoteSteps';
 import { ActionTray } from '../common/ActionTray';
 import { Button } from '../common/Button';
+import { RowCard } from '../common/Card';
 import { confirm } from '../common/Dialog';
 import { Page } from '../common/Page';
 import { MoreButton } from '../common/Sheet';
@@ -100,24 +101,7 @@ export function QuoteSummary({ quote, steps }: { quote: Row<'quotes'>; steps: St
       }
     >
       <ActionTray
-        actions={[
-          { label: t('quotes.pdf'), icon: 'file-text', onPress: () => menu.share(quote) },
-          ...contact.actions.filter(({ label }) => label !== t('contact.actions.directions')),
-          {
-            label: t('quotes.customer'),
-            icon: 'briefcase',
-            onPress: () => navigation.navigate('Customer', { id: quote.accountId }),
-          },
-          ...(deal
-            ? [
-                {
-                  label: t('quotes.deal'),
-                  icon: 'trending-up' as const,
-                  onPress: () => navigation.navigate('Deal', { id: deal.id }),
-                },
-              ]
-            : []),
-        ]}
+        actions={[{ label: t('quotes.pdf'), icon: 'file-text', onPress: () => menu.share(quote) }, ...contact.actions]}
       />
       <StandingCard
         quote={quote}
@@ -125,6 +109,22 @@ export function QuoteSummary({ quote, steps }: { quote: Row<'quotes'>; steps: St
         onShare={() => menu.share(quote)}
       />
       <QuoteContents quote={quote} />
+      {account && (
+        <RowCard
+          icon="briefcase"
+          title={account.name}
+          subtitle={t('quotes.customer')}
+          onPress={() => navigation.navigate('Customer', { id: account.id })}
+        />
+      )}
+      {deal && (
+        <RowCard
+          icon="trending-up"
+          title={deal.title}
+          subtitle={t('quotes.deal')}
+          onPress={() => navigation.navigate('Deal', { id: deal.id })}
+        />
+      )}
       <QuoteHistory quote={quote} />
       {sheet === 'win' && openDeal && <WinDealSheet quote={quote} deal={openDeal} onClose={close} />}
       {sheet && sheet !== 'win' && <ReasonSheet quote={quote} step={sheet} onClose={close} />}

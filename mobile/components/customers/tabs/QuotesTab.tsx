@@ -9,6 +9,7 @@ import { Card } from '../../common/Card';
 import { ChoiceChips } from '../../common/Chips';
 import { EmptyState } from '../../common/EmptyState';
 import { Text } from '../../common/Text';
+import { skuText } from '../../products/skuText';
 import { QuoteRow } from '../../quotes/QuoteRow';
 import { TabList, type TabProps } from './TabList';
 
@@ -27,7 +28,7 @@ function PurchaseRow({ purchase: { name, sku, qty, total, lastPrice, lastAt } }:
           {t('customers.lastPrice', { price: formatMoney(lastPrice, currency), date: formatDate(lastAt) })}
         </Text>
         <Text size="small" tone="quiet">
-          {dotted(sku, t('customers.quantity', { qty: formatNumber(qty) }), formatMoney(total, currency))}
+          {dotted(skuText(sku), t('customers.quantity', { qty: formatNumber(qty) }), formatMoney(total, currency))}
         </Text>
       </View>
     </Card>

@@ -11,6 +11,7 @@ import { IconButton } from '../../common/Button';
 import { FieldFrame, pillClass } from '../../common/fields/FieldFrame';
 import { TextBox, useTypedText } from '../../common/fields/TextField';
 import { Text } from '../../common/Text';
+import { skuText } from '../../products/skuText';
 import { ApprovalFlag } from '../ApprovalFlag';
 
 interface FigureProps {
@@ -90,7 +91,7 @@ export const LineCard = memo(function LineCard({ row, draft, lastPaid, isDescrib
           <Text strong>{line.name}</Text>
           <Text size="small" tone="quiet">
             {dotted(
-              line.sku,
+              skuText(line.sku),
               line.listPrice !== line.unitPrice &&
                 t('quotes.listPrice', { price: formatMoney(line.listPrice, currency) }),
             )}

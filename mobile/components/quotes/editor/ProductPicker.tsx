@@ -16,6 +16,7 @@ import { PagedList } from '../../common/PagedList';
 import { SearchBox } from '../../common/SearchBox';
 import { Sheet } from '../../common/Sheet';
 import { Text } from '../../common/Text';
+import { skuText } from '../../products/skuText';
 import { useLastPaid } from './lastPaid';
 
 interface Props {
@@ -88,7 +89,11 @@ export function ProductPicker({ accountId, present = [], onAdd, onClose }: Props
           return (
             <RowCard
               title={name}
-              subtitle={dotted(sku, formatMoney(unitPrice, currency), present.includes(id) && t('quotes.onQuote'))}
+              subtitle={dotted(
+                skuText(sku),
+                formatMoney(unitPrice, currency),
+                present.includes(id) && t('quotes.onQuote'),
+              )}
               selected={isChosen}
               badge={
                 <View role="img" aria-label={t(isChosen ? 'quotes.chosen' : 'quotes.notChosen')}>
