@@ -6,7 +6,7 @@ import type { OrgTransaction } from '../sync/OrgTransaction';
 import { findJob, type Job } from './jobs';
 
 /** How long one transaction holds the organisation's lock, and so how long a colleague's edit may wait. */
-const TRANSACTION_MS = 250;
+const TRANSACTION_MS = 400;
 /** Turns of the event loop between steps: enough for an edit that waited for one to commit before the next. */
 const COLLEAGUES_TURNS = 5;
 /** How long one call works before it answers with its progress. */

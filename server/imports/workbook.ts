@@ -36,7 +36,7 @@ async function readSheets(bytes: Uint8Array) {
     const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), {
       workerData: bytes,
       execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB, maxYoungGenerationSizeMb: 8 },
+      resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB, maxYoungGenerationSizeMb: 16 },
     });
     const [sheets] = await once(worker, 'message', { signal: AbortSignal.timeout(WORKER_TIME_MS) }).finally(() =>
       worker.terminate(),
