@@ -124,7 +124,7 @@ export function departures(reading: Reading, lens: Lens) {
 }
 
 /** Each deal that was in the scope's pipeline during the period, with how it came in and how it went out. */
-function flows(reading: Reading, lens: Lens) {
+function flows(reading: Reading, lens: Lens, held = heldFlows(reading, lens)) {
   const departed = departures(reading, lens).select([
     'dealId as id',
     'amount',
@@ -135,7 +135,7 @@ function flows(reading: Reading, lens: Lens) {
   return reading.db
     .with(
       (named) => named('flows').materialized(),
-      () => heldFlows(reading, lens).unionAll(departed),
+      () => held.unionAll(departed),
     )
     .selectFrom('flows')
     .where((eb) => eb.or([eb('cameIn', 'in', ['opening', 'new']), eb('wentOut', 'in', ['today', 'won', 'lost'])]));
@@ -166,9 +166,10 @@ export const slippedDeals = (reading: Reading, lens: Lens) =>
     .where('deals.closeDatePushes', '>', 0)
     .where(earlierCloseDate(reading, lens), '<', sql.ref<string>('deals.expectedClose'));
 
-/** From the pipeline when the period began to today's. `from` and `to` are the levels that each step spans. */
-export async function waterfall(reading: Reading, lens: Lens) {
-  const groups = await flows(reading, lens)
+/** The period's deals, added up by how they came in, went out and changed in amount. */
+async function flowGroups(reading: Reading, lens: Lens) {
+  const { start } = rangeOf(reading, lens);
+  const changed = flows(reading, lens, heldFlows(reading, lens).where('updatedAt', '>=', start))
     .select([
       'cameIn',
       'wentOut',
@@ -180,8 +181,25 @@ export async function waterfall(reading: Reading, lens: Lens) {
       sql<number>`case when amount > earlier then 1 when amount < earlier then -1 else 0 end`.as('trend'),
       sumMinorUnits(sql`abs(amount - earlier)`).as('changeUnits'),
     ])
-    .groupBy(['cameIn', 'wentOut', 'trend'])
-    .execute();
+    .groupBy(['cameIn', 'wentOut', 'trend']);
+  // An open deal that nobody has touched stood then as it stands now, so its history need not be read.
+  const untouched = dealsLiveSince(reading, start)
+    .where('ownerId', 'in', peopleIn(reading, lens.scope))
+    .where('updatedAt', '<', start)
+    .select([rowCount, dealUnits]);
+  const [groups, still] = await Promise.all([changed.execute(), untouched.executeTakeFirstOrThrow()]);
+  return [
+    ...groups,
+    { ...still, cameIn: 'opening', wentOut: 'today', earlierUnits: still.units, trend: 0, changeUnits: '0' },
+  ];
+}
+
+/** From the pipeline when the period began to today's. `from` and `to` are the levels that each step spans. */
+export async function waterfall(reading: Reading, lens: Lens) {
+  const [groups, slipped] = await Promise.all([
+    flowGroups(reading, lens),
+    slippedDeals(reading, lens).select([rowCount, dealUnits]).execute(),
+  ]);
   const opening = groups.filter(({ cameIn }) => cameIn === 'opening');
   function groupsIn(step: Step) {
     if (step === 'opening') return opening.map(({ count, earlierUnits }) => ({ count, units: earlierUnits }));
@@ -202,6 +220,6 @@ export async function waterfall(reading: Reading, lens: Lens) {
       level = roundMoney(new Big(from)[effect === 'loss' ? 'minus' : 'plus'](amount), reading.org.currency);
       return { step, effect, count, amount, from, to: level };
     }),
-    slipped: totalOf(reading, await slippedDeals(reading, lens).select([rowCount, dealUnits]).execute()),
+    slipped: totalOf(reading, slipped),
   };
 }
