@@ -288,7 +288,7 @@ if (samples) {
     await app.shot('northwind-quotes');
     await app.fill({ Search: '10248' });
     await app.tap(/^Alfreds Futterkiste.*\$440\.00/);
-    await app.sees('Queso Cabrales', '11 · 12 × $14.00 · list $21.00', 'Approve');
+    await app.sees('Queso Cabrales', 'SKU 11 · 12 × $14.00 · list $21.00', 'Approve');
     await app.open('products');
     await app.sees('Products · 77');
     await app.open();
