@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import type { Page, Reading } from '../database/reading';
-import { countRows } from '../database/reading';
+import { countRows, customerNameOf, type Page, type Reading } from '../database/reading';
 import type { RelatedType } from './schema';
 
 const openActivities = ({ db, org }: Reading) =>
@@ -12,7 +11,7 @@ const undatedLast = sql`"dueAt" asc nulls last`;
 
 /** The name of the lead, or else the customer, that an activity is for. */
 const companyName = sql<string | null>`coalesce(
-  (select name from accounts where accounts.id = activities."accountId"),
+  ${customerNameOf('activities')},
   (select company from leads where leads.id = activities."relatedId"))`.as('company');
 
 /** The user's open tasks and meetings in time order, leaving out any due before `from`. */

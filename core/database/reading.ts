@@ -36,6 +36,10 @@ export function matchesSearch(columnName: string, typed: string): Expression<Sql
 export const inTeam = ({ user, team }: Viewer, columnName: string): Expression<SqlBool> =>
   user.role === 'admin' ? sql<SqlBool>`1 = 1` : sql<SqlBool>`${sql.ref(columnName)} in (${sql.join([...team])})`;
 
+/** The name of the customer that a row of `table` is filed under. */
+export const customerNameOf = (table: string) =>
+  sql<string | null>`(select name from accounts where accounts.id = ${sql.ref(`${table}.accountId`)})`;
+
 /** A sum of minor units as text, which stays exact past 2^53. Read it with `fromMinorUnits`. */
 export const sumMinorUnits = (amount: string | Expression<unknown>) =>
   sql<string>`cast(coalesce(sum(${typeof amount === 'string' ? sql.ref(amount) : amount}), 0) as text)`;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ActivityType, RelatedType } from '../activities/schema';
 import type { casePriorities } from '../cases/schema';
-import { rowCount, sumMinorUnits, type Page, type Reading } from '../database/reading';
+import { customerNameOf, rowCount, sumMinorUnits, type Page, type Reading } from '../database/reading';
 import { isAtRisk, riskJudge, type Risk } from '../deals/risk';
 import type { LeadStatus } from '../leads/schema';
 import { fromMinorUnits } from '../money/amounts';
@@ -121,14 +121,11 @@ export type Listed = { id: string; recordId: string; title: string; ownerId: str
   | { table: 'cases'; customer: string | null; priority: Priority }
 );
 
-const customerOf = (table: string) =>
-  sql<string | null>`(select name from accounts where id = ${sql.ref(`${table}.accountId`)})`.as('customer');
-
 async function lookUpDeals(reading: Reading, slice: Slice, ids: string[]) {
   const rows = await reading.db
     .selectFrom('deals')
     .where('id', 'in', ids)
-    .select(['id as recordId', 'title', 'ownerId', 'stageId', 'lostReason', customerOf('deals')])
+    .select(['id as recordId', 'title', 'ownerId', 'stageId', 'lostReason', customerNameOf('deals').as('customer')])
     .select(['closedAt', 'expectedClose', 'nextStepAt', 'stageEnteredAt', 'lastContactAt', 'closeDatePushes'])
     .select((eb) => [
       eb.fn.coalesce('closedAt', 'expectedClose').as('date'),
@@ -195,7 +192,7 @@ export async function listSlice(reading: Reading, slice: Slice, page: Page): Pro
           'done',
           'relatedType',
           'relatedId',
-          customerOf('activities'),
+          customerNameOf('activities').as('customer'),
         ])
         .modifyEnd(paged),
     leads: () =>
@@ -204,7 +201,14 @@ export async function listSlice(reading: Reading, slice: Slice, page: Page): Pro
         .modifyEnd(paged),
     cases: () =>
       casesIn(reading, slice)
-        .select([...ids, 'subject as title', 'ownerId', 'createdAt as date', 'priority', customerOf('cases')])
+        .select([
+          ...ids,
+          'subject as title',
+          'ownerId',
+          'createdAt as date',
+          'priority',
+          customerNameOf('cases').as('customer'),
+        ])
         .modifyEnd(paged),
   }[table]();
   return (await query.execute()).map((row) => ({ ...row, table }) as Listed);

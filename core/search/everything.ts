@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { nameColumns } from '../database/names';
-import { matchesSearch, type Page, type Reading } from '../database/reading';
+import { customerNameOf, matchesSearch, type Page, type Reading } from '../database/reading';
 import { untyped } from '../database/rows';
 
 export const searchedTables = ['accounts', 'contacts', 'leads', 'deals', 'quotes'] as const;
@@ -19,9 +19,8 @@ export interface Hit {
   accountId: string | null;
 }
 
-const customerName = sql`(select name from accounts where accounts.id = r."accountId")`;
 const none = sql`null`;
-const underCustomer = { detail: customerName, accountId: sql`r."accountId"`, phone: none };
+const underCustomer = { detail: customerNameOf('r'), accountId: sql`r."accountId"`, phone: none };
 
 const SHOWN = {
   accounts: { detail: sql`r.industry`, accountId: none, phone: sql`r.phone` },

@@ -1,17 +1,14 @@
 import { sql } from 'kysely';
 import { nameColumns } from '../database/names';
-import { inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
+import { customerNameOf, inTeam, matchesSearch, type Page, type Reading } from '../database/reading';
 import { untyped } from '../database/rows';
-
-const customerOf = (table: string) =>
-  sql`(select accounts.name from accounts where accounts.id = ${sql.ref(`${table}.accountId`)})`;
 
 /** What tells two records of one name apart. */
 const DETAILS = {
   leads: sql.ref('contactName'),
   accounts: sql.ref('address'),
-  deals: customerOf('deals'),
-  cases: customerOf('cases'),
+  deals: customerNameOf('deals'),
+  cases: customerNameOf('cases'),
 };
 
 export type PickableTable = keyof typeof DETAILS;
