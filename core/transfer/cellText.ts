@@ -1,9 +1,10 @@
 const NO_VALUE = 'NULL|null|N/A|n/a|\\\\N';
 
-const LIKE_DATE_OR_DEBIT = '\\d\\d?(?:[-/:]\\d{1,4}){1,2}|\\(\\d+\\)';
+const LIKE_NUMBER = '0\\d+|\\d{12,}|\\d+[eE.,]\\d+|\\(\\d+\\)';
+const LIKE_DATE = '\\d\\d?(?:[-/:.]\\d{1,4}){1,2}';
 
 // Text that a spreadsheet would run, round, convert or strip of its zeros, or that an import would read as empty.
-const FRAGILE = new RegExp(`^'*(?:[=+\\-@\\t\\r]|(?:0\\d+|\\d{12,}|\\d+[eE]\\d+|${LIKE_DATE_OR_DEBIT}|${NO_VALUE})$)`);
+const FRAGILE = new RegExp(`^'*(?:[=+\\-@\\t\\r]|(?:${LIKE_NUMBER}|${LIKE_DATE}|${NO_VALUE})$)`);
 const EMPTY = new RegExp(`^(?:${NO_VALUE})$`);
 
 /** Text as a CSV cell that stays text. `readCellText` undoes it. */

@@ -44,7 +44,7 @@ test.each([
 });
 
 test('any text comes back from its cell, which never begins a formula', () => {
-  const piece = fc.constantFrom("'", '=', '+', '-', '@', '"', '0', '7', 'E', 'NULL', 'n/a', 'ü');
+  const piece = fc.constantFrom("'", '=', '+', '-', '@', '"', '0', '7', 'E', '.', 'NULL', 'n/a', 'ü');
   fc.assert(
     fc.property(fc.string({ unit: piece, maxLength: 4 }), (text) => {
       expect(writeCellText(text)).not.toMatch(/^[=+\-@]/);
@@ -54,9 +54,9 @@ test('any text comes back from its cell, which never begins a formula', () => {
   );
 });
 
-test('text that a spreadsheet would take for a date, a time or a debit stays text, and dates stay dates', () => {
-  expect(['1-2', '1/2/27', '12:30', '(5)', '2027-01-05'].map(writeCellText).join(' ')).toBe(
-    "'1-2 '1/2/27 '12:30 '(5) 2027-01-05",
+test('text that a spreadsheet would take for a date, a time or a number stays text, and dates stay dates', () => {
+  expect(['1-2', '1/2/27', '12:30', '(5)', '3.10', '1,50', '1.2.27', '2027-01-05'].map(writeCellText).join(' ')).toBe(
+    "'1-2 '1/2/27 '12:30 '(5) '3.10 '1,50 '1.2.27 2027-01-05",
   );
 });
 

@@ -5,9 +5,9 @@ import type { AnyRow, Database } from '@sales-crm/core/database/tables';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { dateIn } from '@sales-crm/core/time/calendar';
 import type { ExportList } from '@sales-crm/core/transfer/contract';
-import { writeNumber, type DecimalMark } from '@sales-crm/core/transfer/numbers';
 import { contactColumns, type Fields } from '../imports/drafts';
 import { CUSTOM, loadFields, type Field } from '../imports/fields';
+import type { CsvCell } from './csv';
 
 type Column = Pick<Field, 'key' | 'label' | 'type'>;
 
@@ -40,12 +40,12 @@ async function columnsOf(db: Database, { org }: Viewer, list: ExportList): Promi
   return fields.filter(({ key }) => !PARTS.has(key) && (key !== 'mobile' || list === 'accounts'));
 }
 
-function cellOf({ key, type }: Column, values: Fields, decimal: DecimalMark) {
+function cellOf({ key, type }: Column, values: Fields): CsvCell {
   const value = key.startsWith(CUSTOM) ? (values.custom as Fields)[key.slice(CUSTOM.length)] : values[key];
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
   if (Array.isArray(value)) return value.join(', ');
-  return ['number', 'money', 'coordinate'].includes(type) ? writeNumber(String(value), decimal) : String(value);
+  return ['number', 'money', 'coordinate'].includes(type) ? { number: String(value) } : String(value);
 }
 
 /** The id by which an import knows a record again. */
@@ -113,7 +113,7 @@ async function valuesOf(db: Database, { org, users, stages }: Viewer, list: Expo
 }
 
 /** The header, then the viewer's and her team's records a page at a time. */
-export async function* exportPages(db: Database, viewer: Viewer, list: ExportList, decimal: DecimalMark) {
+export async function* exportPages(db: Database, viewer: Viewer, list: ExportList) {
   const columns = await columnsOf(db, viewer, list);
   yield [columns.map(({ label }) => label)];
   const records = await untyped(db)
@@ -128,6 +128,6 @@ export async function* exportPages(db: Database, viewer: Viewer, list: ExportLis
   for (let start = 0; start < records.length; start += PAGE_RECORDS) {
     const ids = records.slice(start, start + PAGE_RECORDS).map(({ id }) => id as string);
     const rows = await valuesOf(db, viewer, list, ids);
-    yield rows.map((values) => columns.map((column) => cellOf(column, values, decimal)));
+    yield rows.map((values) => columns.map((column) => cellOf(column, values)));
   }
 }

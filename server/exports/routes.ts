@@ -10,11 +10,6 @@ const params = z.object({ list: inputs.oneOf('The list', exportLists) });
 
 export const exportRoutes: Routes = (app, { db }) => {
   app.get('/exports/:list', { schema: { params, querystring: csvQuery } }, ({ caller, params, query }, reply) =>
-    sendCsv(
-      reply,
-      params.list,
-      query.decimal,
-      exportPages(sharedTables(db), caller.viewer, params.list, query.decimal),
-    ),
+    sendCsv(reply, params.list, query.decimal, exportPages(sharedTables(db), caller.viewer, params.list)),
   );
 };

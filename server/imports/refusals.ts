@@ -1,4 +1,4 @@
-import { numberToDecimal, writeNumber } from '@sales-crm/core/transfer/numbers';
+import { numberToDecimal } from '@sales-crm/core/transfer/numbers';
 import type { ServerDatabase } from '../database/tables';
 import type { Job } from './jobs';
 import type { Cell, TableHead } from './table';
@@ -15,13 +15,13 @@ export const refusalsAfter = (db: ServerDatabase, job: Job, row: number, limit =
     .limit(limit)
     .execute();
 
-const textOf = (cell: Cell) => (typeof cell === 'number' ? writeNumber(numberToDecimal(cell), '.') : cell);
+const csvCell = (cell: Cell) => (typeof cell === 'number' ? { number: numberToDecimal(cell) } : cell);
 
 /** The refused rows under their own headers, each after its reason, ready to be corrected and imported. */
 export async function* refusedRows(db: ServerDatabase, job: Job) {
   yield [['Refused row', 'Refused because', ...(JSON.parse(job.head) as TableHead).headers]];
   for (let page = await refusalsAfter(db, job, 0); page.length > 0;) {
-    yield page.map(({ row, reason, cells }) => [String(row), reason, ...(JSON.parse(cells) as Cell[]).map(textOf)]);
+    yield page.map(({ row, reason, cells }) => [String(row), reason, ...(JSON.parse(cells) as Cell[]).map(csvCell)]);
     page = await refusalsAfter(db, job, page.at(-1)?.row as number);
   }
 }

@@ -27,7 +27,7 @@ async function fill(user, admin) {
     lng: 151.2,
     taxExempt: true,
   });
-  await user.save('accounts', { name: 'Nobody there' });
+  await user.save('accounts', { name: 'Nobody there', taxNumber: '3.10' });
   const contact = await user.save('contacts', {
     accountId: account.id,
     name: 'Ann',
@@ -74,6 +74,7 @@ test('an export holds only what its user may see, and no cell that Excel would r
   expect(rowsOf(await download(rep, '/exports/quotes'))).toMatchObject([
     { Number: expect.stringMatching(/^Q-\d{4}-0001$/), Customer: "'@Müller", Status: 'draft', Total: '123.40' },
   ]);
+  expect(await download(rep, '/exports/accounts')).toContain(",'3.10,");
   expect(await download(rep, '/exports/products?decimal=,')).toContain(
     `\r\n'4006381333931;'-5° oil;"1,2340";USD;yes\r\n`,
   );
