@@ -1,3 +1,4 @@
+import type { Write } from '@sales-crm/core/changes/Change';
 import { invalid } from '@sales-crm/core/changes/refusal';
 import { decodeRow } from '@sales-crm/core/database/codec';
 import { nameColumns } from '@sales-crm/core/database/names';
@@ -9,8 +10,8 @@ import type { Viewer } from '@sales-crm/core/team/directory';
 import { phoneKey } from '@sales-crm/core/text/phone';
 import { emailKey, fold, nameKey } from '@sales-crm/core/text/search';
 import type { ImportKind } from '@sales-crm/core/transfer/contract';
-import { sql, type Compilable } from 'kysely';
 import type { Fields } from './drafts';
+import { Lookups, type Lookup } from './lookups';
 
 type Owned = Exclude<ImportKind, 'products'>;
 
@@ -18,13 +19,42 @@ const RECORD_ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const ROW_NUMBER = /^\d{1,5}$/;
 
 const textOf = (value: unknown) => (value ?? '') as string;
-const sameName = (a: unknown, b: unknown) => nameKey(textOf(a)) === nameKey(textOf(b));
+const keyOf = (name: unknown) => nameKey(textOf(name));
+const sameName = (a: unknown, b: unknown) => keyOf(a) === keyOf(b);
 /** True unless both have a value and the two differ. */
 const agree = (a: unknown, b: unknown) => !a || !b || sameName(a, b);
+
+const leadsByEmail: Lookup = {
+  table: 'leads',
+  column: 'emailKey',
+  reads: ['contactName', 'company'],
+  keysOf: ({ contactName, company }) =>
+    contactName ? [`person ${keyOf(contactName)}`, 'anyone'] : [`company ${keyOf(company)}`],
+};
+const leadsByCompany: Lookup = {
+  table: 'leads',
+  column: 'nameKey',
+  isIndexedByOrg: true,
+  reads: ['contactName'],
+  keysOf: ({ contactName }) => [keyOf(contactName)],
+};
+const contactsByCustomer: Lookup = {
+  table: 'contacts',
+  column: 'accountId',
+  reads: ['name', 'sourceId'],
+  keysOf: ({ id, name, sourceId }) => [`name ${keyOf(name)}`, `id ${id}`, `id ${sourceId ?? id}`],
+};
+const dealsByCustomer: Lookup = {
+  table: 'deals',
+  column: 'accountId',
+  reads: ['title', 'expectedClose'],
+  keysOf: ({ title, expectedClose }) => [keyOf(title), `${keyOf(title)} on ${textOf(expectedClose)}`],
+};
 
 /** Finds the record that a row stands for, among those that the importing user may change. */
 export class Matcher {
   private readonly store: RowStore;
+  private readonly lookups: Lookups;
 
   constructor(
     private readonly db: Database,
@@ -32,21 +62,23 @@ export class Matcher {
     private readonly isFromThisImport: (id: string) => boolean,
   ) {
     this.store = new RowStore(db, viewer.org.currency);
+    this.lookups = new Lookups(this.store, viewer.org.id);
+  }
+
+  /** Lets later rows find what an earlier one saved. */
+  learn(writes: Iterable<Write>) {
+    this.lookups.learn(writes);
   }
 
   async lead(fields: Fields, ownerId?: string) {
     const known = await this.bySourceId('leads', fields, ownerId);
     if (known) return known;
     const email = emailKey(textOf(fields.email));
-    const sharingEmail = email
-      ? this.mine(await this.mentioning('leads', 'emailKey', email, fields.contactName, { contactName: '' }))
-      : [];
-    const byEmail = sharingEmail.find(
-      (lead) =>
-        agree(lead.contactName, fields.contactName) && (sameName(lead.company, fields.company) || lead.contactName),
-    );
+    const person = keyOf(fields.contactName);
+    const keys = [fields.contactName ? `person ${person}` : 'anyone', `company ${keyOf(fields.company)}`];
+    const [byEmail] = email ? this.mine(await this.lookUp(leadsByEmail, email, keys)) : [];
     if (byEmail) return byEmail;
-    const namesakes = await this.byKey('leads', 'nameKey', nameKey(textOf(fields.company)), textOf(fields.contactName));
+    const namesakes = await this.lookUp(leadsByCompany, keyOf(fields.company), [person]);
     return this.mine(namesakes).find(
       (lead) => agree(lead.email, fields.email) && agree(lead.sourceId, fields.sourceId),
     );
@@ -56,29 +88,25 @@ export class Matcher {
   async accounts(fields: Fields, ownerId?: string) {
     const known = await this.bySourceId('accounts', fields, ownerId);
     if (known || !fields.name) return known ? [known] : [];
-    const namesakes = await this.byKey('accounts', 'nameKey', nameKey(textOf(fields.name)));
+    const namesakes = await this.byKey('accounts', 'nameKey', keyOf(fields.name));
     return this.mine(namesakes, ownerId).filter(({ sourceId }) => agree(sourceId, fields.sourceId));
   }
 
   async contact(accountId: string, fields: Fields) {
-    const sourceId = fields.sourceId ?? null;
-    const contacts = await this.mentioning('contacts', 'accountId', accountId, fields.name, { sourceId, id: sourceId });
+    const [known] = fields.sourceId ? await this.lookUp(contactsByCustomer, accountId, [`id ${fields.sourceId}`]) : [];
+    if (known) return known;
     const email = emailKey(textOf(fields.email));
-    const namesakes = contacts.filter(
-      ({ name, sourceId }) => sameName(name, fields.name) && agree(sourceId, fields.sourceId),
-    );
-    return (
-      contacts.find(({ id, sourceId }) => fields.sourceId && [id, sourceId].includes(fields.sourceId as string)) ??
-      namesakes.find((contact) => agree(contact.emailKey, email))
-    );
+    const namesakes = await this.lookUp(contactsByCustomer, accountId, [`name ${keyOf(fields.name)}`]);
+    return namesakes.find((contact) => agree(contact.sourceId, fields.sourceId) && agree(contact.emailKey, email));
   }
 
   /** A yearly "Renewal" is a new deal each year, so the close date must agree too. */
   async deal(accountId: string, fields: Fields) {
     const amount = roundMoney(textOf(fields.amount) || 0, this.viewer.org.currency);
-    const alike = this.mine(await this.mentioning('deals', 'accountId', accountId, fields.title)).filter(
-      ({ title, expectedClose, sourceId }) =>
-        sameName(title, fields.title) && agree(expectedClose, fields.expectedClose) && agree(sourceId, fields.sourceId),
+    const title = keyOf(fields.title);
+    const keys = fields.expectedClose ? [`${title} on ${fields.expectedClose}`, `${title} on `] : [title];
+    const alike = this.mine(await this.lookUp(dealsByCustomer, accountId, keys)).filter(({ sourceId }) =>
+      agree(sourceId, fields.sourceId),
     );
     return alike.find((deal) => deal.amount === amount) ?? alike.find(({ id }) => !this.isFromThisImport(id));
   }
@@ -130,45 +158,18 @@ export class Matcher {
     return live;
   }
 
-  /**
-   * The records with a value in a column that may bear a name, or that hold one of the `orElse` values. SQL leaves out
-   * the rest, so that a customer's thousand contacts are not read again for each of her rows.
-   */
-  private mentioning(table: TableName, column: string, value: string, name: unknown, orElse: Fields = {}) {
-    const pattern = nameKey(textOf(name))
-      .slice(0, 100)
-      .replace(/[^\p{L}\p{N}]/gu, '_');
+  private async lookUp(lookup: Lookup, value: string, keys: string[]) {
+    return this.live(lookup.table, await this.lookups.find(lookup, value, keys));
+  }
+
+  private async byKey(table: ImportKind, column: string, key: string) {
+    const { id, currency } = this.viewer.org;
     const build = () =>
-      this.select(table, column, value).where((eb) =>
-        eb.or([
-          // SQLite would compile the statement again for each pattern that is bound whole.
-          sql<boolean>`replace("search", ' ', '') like '%' || ${pattern} || '%'`,
-          ...Object.entries(orElse).map(([other, held]) => eb(other, '=', held)),
-        ]),
-      );
-    return this.fetch(table, `match ${table} by name`, build, [value, pattern, ...Object.values(orElse)]);
-  }
-
-  private byKey(table: ImportKind, column: string, key: string, contactName?: string) {
-    const { id } = this.viewer.org;
-    const build = () => {
-      const query = this.select(table, column, key).where('orgId', '=', id);
-      return contactName === undefined
-        ? query
-        : query.where(sql<boolean>`lower("contactName") = lower(${contactName})`);
-    };
-    return this.fetch(table, `match ${table}`, build, contactName === undefined ? [key, id] : [key, id, contactName]);
-  }
-
-  private select(table: TableName, column: string, value: string) {
-    return untyped(this.db).selectFrom<string>(table).selectAll().where(column, '=', value);
-  }
-
-  private async fetch(table: TableName, key: string, build: () => Compilable<object>, parameters: unknown[]) {
-    const stored = await runPrepared(this.db, key, build, parameters);
+      untyped(this.db).selectFrom<string>(table).selectAll().where(column, '=', key).where('orgId', '=', id);
+    const stored = await runPrepared(this.db, `match ${table}`, build, [key, id]);
     return this.live(
       table,
-      stored.map((row) => decodeRow(table, row, this.viewer.org.currency) as AnyRow),
+      stored.map((row) => decodeRow(table, row, currency) as AnyRow),
     );
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { applyChange, editTime } from '@sales-crm/core/changes/applyChange';
+import type { Write } from '@sales-crm/core/changes/Change';
 import { invalid, Refusal } from '@sales-crm/core/changes/refusal';
 import { underSavepoint } from '@sales-crm/core/database/savepoint';
 import { sharedTables } from '@sales-crm/core/database/tables';
@@ -45,10 +46,11 @@ export async function startImport(db: ServerDatabase, viewer: Viewer, job: Job, 
 /** A row was refused after part of it was written, with no savepoint of its own to go back to. */
 class HalfSavedRow extends Error {}
 
-/** One row's edits are one change, saved whole or not at all. */
-function save({ transaction, viewer }: Step, { edits, at }: RowEdits, withSavepoint: boolean) {
+/** One row's edits are one change, saved whole or not at all. Gives what it wrote. */
+async function save({ transaction, viewer }: Step, { edits, at }: RowEdits, withSavepoint: boolean) {
   const id = randomUUID();
   const time = at ? editTime({ payload: { updatedAt: at } }, transaction.now) : transaction.now;
+  let written: Write[] = [];
   const work = () =>
     transaction.change(viewer, id, time, async (change) => {
       try {
@@ -57,8 +59,10 @@ function save({ transaction, viewer }: Step, { edits, at }: RowEdits, withSavepo
       } catch (error) {
         throw error instanceof Refusal && !withSavepoint && change.writes.size > 0 ? new HalfSavedRow() : error;
       }
+      written = [...change.writes.values()];
     });
-  return withSavepoint ? underSavepoint(transaction.db, work) : work();
+  await (withSavepoint ? underSavepoint(transaction.db, work) : work());
+  return written;
 }
 
 async function importSomeRows(step: Step, withSavepoints: boolean) {
@@ -79,7 +83,7 @@ async function importSomeRows(step: Step, withSavepoints: boolean) {
   async function importRow(row: SheetRow) {
     try {
       const edits = await RowEdits.of(setting, job.kind, row.row, draftOf(job.kind, readRow(layout, conventions, row)));
-      if (edits.edits.length > 0) await save(step, edits, withSavepoints);
+      if (edits.edits.length > 0) setting.matcher.learn(await save(step, edits, withSavepoints));
       return edits.outcome;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -175,6 +175,41 @@ test('names with wildcards in them find their own contacts and deals again, and 
   }
 });
 
+test('a row finds what earlier rows of its file made or renamed', async () => {
+  const { rep } = await server.firm();
+  const update = { duplicates: 'update' };
+  const contacts = [
+    'Customer,Contact id,Contact',
+    'Acme,c-1,Ann',
+    'Acme,,ANN',
+    'Acme,c-1,Bob',
+    'Acme,,bob',
+    'Acme,,Ann',
+  ];
+  await importFile(rep, 'accounts', contacts.join('\n'), update);
+  expect((await rep.all('contacts')).map(({ name, sourceId }) => [name, sourceId]).sort()).toEqual([
+    ['Ann', null],
+    ['bob', 'c-1'],
+  ]);
+  const leads = [
+    'Company,Contact,E-mail',
+    'Acme,Zoë,',
+    'ACME,zoe,',
+    'Birch,,all@b.example',
+    'Cobalt,,all@b.example',
+    'birch,Kim,all@b.example',
+  ];
+  expect(await importFile(rep, 'leads', leads.join('\n'))).toMatchObject({ created: 3, skipped: 2 });
+  const deals = [
+    'Customer,Deal,Close date',
+    'Acme,Renewal,2027-05-01',
+    'Acme,Renewal,2028-05-01',
+    'Acme,renewal,2027-05-01',
+    'Acme,Renewal,',
+  ];
+  expect(await importFile(rep, 'deals', deals.join('\n'))).toMatchObject({ created: 2, skipped: 2 });
+});
+
 test('deleting an import removes what it added, apart from what is now in use', async () => {
   const { rep } = await server.firm();
   await rep.save('accounts', { name: 'Old' });
