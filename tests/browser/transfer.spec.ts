@@ -90,7 +90,8 @@ test('an import that loses the server says so, and goes on where it stopped', as
   const { id } = await uploadFile(firm.rep, 'leads', file, { fileName: 'firms.csv' });
   await firm.rep.call('POST', `/imports/${id}/start`, {});
   const app = await phoneOf(firm.rep);
-  await app.open('import-export');
+  await app.tab('Leads');
+  await app.tap('Import from a spreadsheet');
   await expect(app.button(/^firms.csv/)).toContainText('Paused');
   await app.page.route('**/continue', (route) => route.abort());
   await app.tap(/^firms.csv/);
