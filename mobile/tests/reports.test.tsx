@@ -1,7 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 import { RepScreen } from '../components/oversight/RepScreen';
+import { Bars } from '../components/reports/Bars';
 import { ColumnPlot } from '../components/reports/ColumnPlot';
 import { ReportsScreen } from '../components/reports/ReportsScreen';
 import { save } from '../store/edits';
@@ -11,6 +12,11 @@ import { openWorkspace, renderScreen } from './support/workspace';
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
 const patiently = [{}, { timeout: 30_000 }];
+
+const heightOf = (color) =>
+  screen.root
+    .findAll(({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === colors[color])
+    .map(({ props }) => Math.round(StyleSheet.flatten(props.style).height))[0];
 
 test('every bar of the reports has its figure in words', async () => {
   const { store } = await openWorkspace();
@@ -41,12 +47,18 @@ test('the chart library draws each segment at the height it is given', () => {
       { size: 25, color: 'red' },
     ],
   ];
-  render(<ColumnPlot stacks={stacks} slotWidth={60} height={128} />);
-  const heightOf = (color) =>
-    screen.root
-      .findAll(({ props }) => StyleSheet.flatten(props.style)?.backgroundColor === colors[color])
-      .map(({ props }) => Math.round(StyleSheet.flatten(props.style).height))[0];
+  render(<ColumnPlot stacks={stacks} slotWidth={60} barWidth={40} height={128} />);
   expect([heightOf('green'), heightOf('red')]).toEqual([40, 25]);
+  screen.unmount();
+  jest.useRealTimers();
+});
+
+test('a row’s bar takes its share of the measured track', () => {
+  jest.useFakeTimers();
+  render(<Bars full={8} bars={[{ key: 'a', label: 'Prospect', size: 2, text: '2', onPress() {} }]} />);
+  const track = screen.getByTestId('row-plot', { includeHiddenElements: true });
+  act(() => track.props.onLayout({ nativeEvent: { layout: { width: 200 } } }));
+  expect(heightOf('band-top')).toBe(50);
   screen.unmount();
   jest.useRealTimers();
 });

@@ -55,6 +55,18 @@ async function openTeam(app) {
   await app.tab('Team');
 }
 
+/** How far along its track a row's bar reaches. */
+const barShare = (app, name) =>
+  app
+    .button(name)
+    .getByTestId('row-plot')
+    .evaluate((track) => {
+      const isFilled = (element) => globalThis.getComputedStyle(element).backgroundColor === 'rgb(133, 75, 218)';
+      const bar = [...track.querySelectorAll('*')].find(isFilled);
+      const { left, width } = track.getBoundingClientRect();
+      return bar ? (bar.getBoundingClientRect().right - left) / width : 0;
+    });
+
 test('a manager reviews her whole tree, approves and reassigns, and each phone follows', async ({ firm, phoneOf }) => {
   const { west, accounts } = await growTeam(firm);
   const product = await firm.admin.save('products', { name: 'Torque driver TD-40', sku: 'TD-40', unitPrice: '450' });
@@ -131,6 +143,8 @@ test('a review on a train: targets, forecast, changes, losses and a rep’s page
   const app = await phoneOf(firm.manager);
   await openTeam(app);
   await app.sees('$31,200 won', 'of $40,000');
+  await expect.poll(() => barShare(app, /^Prospect: /)).toBeCloseTo(1, 1);
+  await expect.poll(() => barShare(app, /^Proposal: /)).toBeCloseTo(20_000 / 42_000, 1);
   await app.goOffline();
 
   await app.tap('Set targets');
@@ -264,6 +278,9 @@ test('reports stay readable with no data, one rep and fifty, on a small phone', 
     ]),
   );
   await app.sync();
+  await app.button('Show all 51').scrollIntoViewIfNeeded();
+  await app.shot('reports-busiest');
+  await app.tap('Show all 51');
   await app.button('Rep 7: 6 · Last month: 0').scrollIntoViewIfNeeded();
   await expect(app.page.getByRole('button', { name: /^Rep .*Last month/ })).toHaveCount(50);
   await app.shot('reports-fifty');

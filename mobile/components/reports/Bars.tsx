@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { dotted } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
 import { isTextLarge } from '../../theme/textSize';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
+import { RowPlot } from './RowPlot';
+
+const FIRST_ROWS = 12;
 
 export function ChartCard({ title, hint, children }: { title: string; hint?: string; children: ReactNode }) {
   return (
@@ -38,9 +43,12 @@ interface Bar {
 /** A chart of one bar to a row, which stays readable with any number of rows. Bars are scaled to `full`, else to the longest. */
 export function Bars({ bars, full = Math.max(...bars.map(({ size }) => size)) }: { bars: Bar[]; full?: number }) {
   const stacks = isTextLarge();
+  const [length, setLength] = useState(0);
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? bars : bars.slice(0, FIRST_ROWS);
   return (
     <View>
-      {bars.map(({ key, label, size, text, spoken = text, detail, onPress }) => (
+      {shown.map(({ key, label, size, text, spoken = text, detail, onPress }, index) => (
         <Tap
           key={key}
           aria-label={dotted(`${label}: ${spoken}`, detail)}
@@ -51,15 +59,14 @@ export function Bars({ bars, full = Math.max(...bars.map(({ size }) => size)) }:
             <Text size="small" numberOfLines={3} className={stacks ? 'w-full' : 'w-[32%]'}>
               {label}
             </Text>
-            <View className="h-3.5 flex-1 rounded-full bg-tint">
-              {size > 0 && (
-                <View
-                  className="h-full min-w-1.5 rounded-full bg-band-top"
-                  style={{ width: `${(size / full) * 100}%` }}
-                />
-              )}
-            </View>
-            <Text size="small" strong className="min-w-14 text-right">
+            {/* A browser measures only a view that asked for it on mounting. */}
+            <RowPlot
+              key={String(index === 0)}
+              share={size > 0 ? size / full : 0}
+              length={length}
+              onMeasure={index === 0 ? setLength : undefined}
+            />
+            <Text size="small" strong className={`text-right ${stacks ? 'w-[45%]' : 'w-[23%]'}`}>
               {text}
             </Text>
           </View>
@@ -70,6 +77,9 @@ export function Bars({ bars, full = Math.max(...bars.map(({ size }) => size)) }:
           ) : null}
         </Tap>
       ))}
+      {shown.length < bars.length && (
+        <Button label={t('reports.showAll', { count: bars.length })} kind="link" onPress={() => setShowsAll(true)} />
+      )}
     </View>
   );
 }

@@ -2,8 +2,6 @@ import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { colors, type ColorName } from '../../theme/theme';
 
-const WIDEST_COLUMN = 44;
-
 export interface Segment {
   size: number;
   color: ColorName;
@@ -13,19 +11,20 @@ interface Props {
   /** Each column's segments from the bottom up, in points. */
   stacks: Segment[][];
   slotWidth: number;
+  barWidth: number;
   height: number;
+  radius?: number;
 }
 
-/** The drawing under `Columns`. */
-export function ColumnPlot({ stacks, slotWidth, height }: Props) {
-  const barWidth = Math.min(slotWidth * 0.62, WIDEST_COLUMN);
+/** The drawing under `Columns` and `Bars`. */
+export function ColumnPlot({ stacks, slotWidth, barWidth, height, radius }: Props) {
   const spacing = slotWidth - barWidth;
   return (
     // The library applies its own initial spacing twice to stacks.
     <View testID="column-plot" style={{ paddingLeft: spacing / 2 }}>
       <BarChart
         stackData={stacks.map((segments) => ({
-          stacks: segments.map(({ size, color }) => ({ value: size, color: colors[color] })),
+          stacks: segments.map(({ size, color }) => ({ value: size, color: colors[color], borderRadius: radius })),
         }))}
         maxValue={height}
         height={height}

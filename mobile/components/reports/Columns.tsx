@@ -9,6 +9,7 @@ import { ColumnPlot, type Segment } from './ColumnPlot';
 
 const HEIGHT = 128;
 const EMPTY_HEIGHT = 24;
+const WIDEST_COLUMN = 44;
 /** A value above zero is never drawn thinner than this, however small beside the others. */
 const THINNEST = 2;
 
@@ -41,6 +42,8 @@ export function Columns({ columns }: { columns: Column[] }) {
   const stacks = columns.map(({ segments }) =>
     segments.map(({ size, color }) => ({ color, size: size > 0 ? Math.max(size * scale, THINNEST) : 0 })),
   );
+  const slotWidth = width / columns.length;
+  const barWidth = Math.min(slotWidth * 0.62, WIDEST_COLUMN);
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View
@@ -48,7 +51,9 @@ export function Columns({ columns }: { columns: Column[] }) {
         className="pointer-events-none absolute left-0 right-0 top-0 overflow-hidden border-b border-line"
         style={{ height: height + 1 }}
       >
-        <Inert>{width > 0 && <ColumnPlot stacks={stacks} slotWidth={width / columns.length} height={height} />}</Inert>
+        <Inert>
+          {width > 0 && <ColumnPlot stacks={stacks} slotWidth={slotWidth} barWidth={barWidth} height={height} />}
+        </Inert>
       </View>
       <View className="flex-row">
         {columns.map(({ key, spoken, mark, label, text, icon, onPress }) => (

@@ -15,6 +15,7 @@ export const reports = {
   won: 'Won',
   activities: 'Activity per rep',
   activitiesHint: 'Completed calls, visits, e-mails and meetings',
+  showAll: 'Show all {{count}}',
   cases: 'Open cases by priority',
   conversion: 'Conversion rate',
   converted: '{{converted}} of {{created}} new leads converted',
