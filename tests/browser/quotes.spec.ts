@@ -289,10 +289,11 @@ if (samples) {
     await app.fill({ Search: '10248' });
     await app.tap(/^Alfreds Futterkiste.*\$440\.00/);
     await app.sees('Queso Cabrales', 'SKU 11 · 12 × $14.00 · list $21.00', 'Approve');
-    await app.open('products');
-    await app.sees('Products · 77');
     await app.open();
     await app.tab('Customers');
     await app.sees('Customers · 91');
+    const admins = await phoneOf(firm.admin);
+    await admins.open('products');
+    await admins.sees('Products · 77');
   });
 }
