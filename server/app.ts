@@ -82,6 +82,6 @@ export async function buildApp(services: Services, { webRoot, logger = false }: 
     signedIn.addHook('onRequest', authenticator(services));
     for (const routes of signedInRoutes) routes(signedIn.withTypeProvider<ZodTypeProvider>(), services);
   });
-  if (webRoot) await serveWebApp(app, webRoot);
+  if (webRoot) await app.register(serveWebApp, { root: webRoot });
   return app;
 }

@@ -37,5 +37,4 @@ export const sendCsv = (reply: FastifyReply, name: string, decimal: DecimalMark,
   reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${name}.csv"`)
-    .header('cache-control', 'no-store')
     .send(Readable.from(csvText(decimal, pages), { objectMode: false }));

@@ -19,7 +19,8 @@ const contentPolicy = {
 export function addSecurityHeaders(app: App) {
   const sample = new ServerResponse(new IncomingMessage(new Socket()));
   helmet({ contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } })(sample.req, sample, () => {});
-  const headers = { ...sample.getHeaders() };
+  // Records in a browser's or a phone's HTTP cache would outlive the wipe at sign-out.
+  const headers = { ...sample.getHeaders(), 'cache-control': 'no-store' };
   app.addHook('onRequest', (_, reply, done) => {
     reply.headers(headers);
     done();

@@ -1,8 +1,10 @@
 import fastifyStatic from '@fastify/static';
-import type { App } from './routes';
+import type { FastifyInstance } from 'fastify';
 
 /** Serves the app's browser build. Its screens live under `/app`, apart from the API's routes. */
-export async function serveWebApp(app: App, root: string) {
+export async function serveWebApp(app: FastifyInstance, { root }: { root: string }) {
+  // The API's `no-store` would win over the header that each file is given below.
+  app.addHook('onRequest', async (_, reply) => void reply.removeHeader('cache-control'));
   await app.register(fastifyStatic, {
     root,
     preCompressed: true,

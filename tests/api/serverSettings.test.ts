@@ -25,8 +25,8 @@ const tls = { CRM_TLS_CERT: join(folder, 'cert.pem'), CRM_TLS_KEY: join(folder, 
 writeFileSync(tls.CRM_TLS_CERT, pems.cert);
 writeFileSync(tls.CRM_TLS_KEY, pems.private);
 
-async function started(environment = {}) {
-  const server = await startServer({ environment });
+async function started(environment = {}, webRoot = undefined) {
+  const server = await startServer({ environment, webRoot });
   onTestFinished(() => server.close());
   return server;
 }
@@ -55,6 +55,21 @@ test('with a certificate it speaks HTTPS, under a strict content policy', async 
   const { headers } = await axios.get(`${address}/health`, { proxy: false, httpsAgent: new Agent({ ca: pems.cert }) });
   expect(headers['strict-transport-security']).toContain('max-age=');
   expect(headers['content-security-policy']).toContain("default-src 'self'");
+});
+
+test('no cache may keep an answer of the API, and any may keep the app’s own files', async () => {
+  const script = `index-${'0'.repeat(32)}.js`;
+  for (const name of ['index.html', script]) writeFileSync(join(folder, name), '');
+  const { app, address } = await started({}, folder);
+  const headers = { authorization: `Bearer ${(await Client.register(address)).session.accessToken}` };
+  async function answerTo(url) {
+    const reply = await app.inject({ url, headers });
+    return `${reply.statusCode} ${reply.headers['cache-control']}`;
+  }
+  expect(await answerTo('/sync')).toBe('200 no-store');
+  expect(await answerTo('/exports/leads')).toBe('200 no-store');
+  expect(await answerTo('/app/leads')).toBe('200 no-cache');
+  expect(await answerTo(`/${script}`)).toBe('200 public, max-age=31536000, immutable');
 });
 
 test.each([
