@@ -6,17 +6,12 @@ import type { Viewer } from '@sales-crm/core/team/directory';
 import { dateIn } from '@sales-crm/core/time/calendar';
 import type { ExportList } from '@sales-crm/core/transfer/contract';
 import { contactColumns, type Fields } from '../imports/drafts';
-import { CUSTOM, loadFields, type Field } from '../imports/fields';
+import { CUSTOM, loadFields, PARTS, type Field } from '../imports/fields';
 import type { CsvCell } from './csv';
 
 type Column = Pick<Field, 'key' | 'label' | 'type'>;
 
 const PAGE_RECORDS = 500;
-
-/** Fields that an import only joins into others. */
-const PARTS = new Set(
-  'firstName middleName lastName phoneLabel addressExtra city region postcode country outcome discontinued'.split(' '),
-);
 
 const QUOTE_COLUMNS: Column[] = [
   { key: 'number', label: 'Number', type: 'text' },

@@ -18,6 +18,11 @@ export interface Field {
   several?: 'first' | ', ' | '\n' | ' ';
 }
 
+/** Fields that an import only joins into others. */
+export const PARTS = new Set(
+  'firstName middleName lastName phoneLabel addressExtra city region postcode country outcome discontinued'.split(' '),
+);
+
 /** What two headers or values must share to count as the same, whatever their case and punctuation. */
 export const wordKey = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 

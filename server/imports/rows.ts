@@ -2,7 +2,7 @@ import { invalid } from '@sales-crm/core/changes/refusal';
 import { readNumber } from '@sales-crm/core/transfer/numbers';
 import { readCell, refuseOtherCurrency, type Value } from './cells';
 import { missingFields } from './columns';
-import { wordKey } from './fields';
+import { PARTS, wordKey } from './fields';
 import type { Layout } from './layout';
 import type { Conventions } from './survey';
 import type { Cell, SheetRow } from './table';
@@ -37,17 +37,11 @@ function phonesByLabel({ head, mapping, kind }: Layout, cells: Cell[]) {
   };
 }
 
-const PARTS = new Set(
-  'firstName middleName lastName phoneLabel currency discontinued outcome addressExtra city region postcode country'.split(
-    ' ',
-  ),
-);
-
 /** Folds the fields that are only parts of another into that one. */
 function joinParts(layout: Layout, parts: Values): Values {
   const { firstName, middleName, lastName, currency, discontinued, outcome } = parts;
   const values: Values = {};
-  for (const key in parts) if (!PARTS.has(key)) values[key] = parts[key];
+  for (const key in parts) if (!PARTS.has(key) && key !== 'currency') values[key] = parts[key];
   refuseOtherCurrency(layout, currency ? String(currency).toUpperCase() : null);
   values.contactName ??= joined(' ', firstName, middleName, lastName);
   if (layout.kind === 'accounts')
