@@ -13,6 +13,8 @@ export interface Attempt extends Pick<Reach, 'company' | 'link' | 'task'> {
   startedAt: string;
   /** The message as it was handed over, if a template filled it. */
   message: string;
+  /** What has been typed into the outcome's notes so far. */
+  notes?: string | null;
 }
 
 export const outcomesOf = (channel: Channel) =>

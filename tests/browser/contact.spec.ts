@@ -31,7 +31,7 @@ test('a call, its outcome and a follow-up take four taps from the list', async (
   ]);
 });
 
-test('the outcome sheet survives the app closing, and dismissing it logs nothing', async ({
+test('the outcome sheet and its notes survive the app closing, and dismissing it logs nothing', async ({
   firm: { rep },
   phoneOf,
 }) => {
@@ -43,6 +43,8 @@ test('the outcome sheet survives the app closing, and dismissing it logs nothing
   await app.sees('How did the call go?');
   await app.page.reload();
   await app.fill({ Notes: 'Half a thought' });
+  await app.reload();
+  await expect(app.field('Notes')).toHaveValue('Half a thought');
   await app.tap('Close');
   await app.sees('What you typed here has not been saved.');
   await app.tap('Discard');

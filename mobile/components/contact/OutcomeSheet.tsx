@@ -1,8 +1,10 @@
 import { LINE_LIMIT } from '@sales-crm/core/changes/inputs';
 import { followUpTime } from '@sales-crm/core/contact/followUps';
 import { outcomeInput, outcomesOf, type Attempt } from '@sales-crm/core/contact/outcome';
+import { useEffect } from 'react';
 import { dotted, formatDayAndTime } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { inBackground } from '../../store/background';
 import { keepAttempt, logAttempt } from '../../store/contact';
 import { showDone } from '../../store/toasts';
 import { CheckField, ChipsField } from '../common/fields/ChoiceFields';
@@ -27,6 +29,16 @@ export function OutcomeSheet({ attempt, onClose }: { attempt: Attempt; onClose()
     pickedAt: followUpTime('tomorrow', new Date()),
     finishesTask: task !== undefined && task.type !== 'meeting' && task.type !== 'visit',
   });
+
+  // Notes are typed during the call, when the phone may close the app at any moment.
+  useEffect(() => {
+    if (attempt.notes !== undefined) form.setValue('notes', attempt.notes);
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ name, values: { notes } }) =>
+        void (name === 'notes' && inBackground(() => keepAttempt({ ...attempt, notes }))),
+    });
+  }, [form, attempt]);
 
   async function discard() {
     await keepAttempt(null);
