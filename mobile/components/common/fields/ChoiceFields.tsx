@@ -1,9 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
+import { Checkbox } from 'expo-checkbox';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { colors } from '../../../theme/theme';
 import { ChipRow, ChoiceChips, type Option } from '../Chips';
-import { Icon } from '../Icon';
+import { Inert } from '../Inert';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { FieldFrame, pillClass, type FieldProps } from './FieldFrame';
@@ -57,6 +58,8 @@ export function PickerField<Value>({ name, options, ...frame }: ChoiceFieldProps
   );
 }
 
+const boxStyle = { width: 24, height: 24, borderRadius: 4 };
+
 /** A labelled tick box outside a form. */
 export function CheckRow({
   label,
@@ -77,10 +80,11 @@ export function CheckRow({
       onPress={() => onChange(!checked)}
       className="min-h-11 flex-row items-center gap-3"
     >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded-md border-2 ${checked ? 'border-brand bg-brand' : 'border-quiet'}`}
-      >
-        {checked && <Icon name="check" size={16} color="white" />}
+      {/* The whole row is the control, since the box alone is too small for a thumb. */}
+      <View aria-hidden className="pointer-events-none">
+        <Inert>
+          <Checkbox value={checked} color={checked ? colors.brand : colors.quiet} style={boxStyle} />
+        </Inert>
       </View>
       <View className="flex-1">
         <Text>{label}</Text>
