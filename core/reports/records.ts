@@ -5,7 +5,7 @@ import type { casePriorities } from '../cases/schema';
 import { customerNameOf, rowCount, sumMinorUnits, type Page, type Reading } from '../database/reading';
 import { isAtRisk, riskJudge, type Risk } from '../deals/risk';
 import type { LeadStatus } from '../leads/schema';
-import { fromMinorUnits } from '../money/amounts';
+import { fromMinorUnits, sumAmounts } from '../money/amounts';
 import { totalOf, weightOf } from './arithmetic';
 import { lensInput } from './lens';
 import * as sets from './sets';
@@ -214,11 +214,11 @@ export async function listSlice(reading: Reading, slice: Slice, page: Page): Pro
   return (await query.execute()).map((row) => ({ ...row, table }) as Listed);
 }
 
-/** What a whole list adds up to. Only deals have an amount, and only open ones a weighted value. */
-export async function sliceTotal(
-  reading: Reading,
-  slice: Slice,
-): Promise<{ count: number; amount?: string; weighted?: string }> {
+/** Only deals have an amount, only open ones a weighted value, and only an outlook an expected one. */
+type SliceTotal = { count: number } & Partial<Record<'amount' | 'weighted' | 'expected', string>>;
+
+/** What a whole list adds up to. */
+export async function sliceTotal(reading: Reading, slice: Slice): Promise<SliceTotal> {
   const table = tableOf(slice);
   if (table === 'activities') return activitiesIn(reading, slice).select(rowCount).executeTakeFirstOrThrow();
   if (table === 'leads') return leadsIn(reading, slice).select(rowCount).executeTakeFirstOrThrow();
@@ -230,11 +230,15 @@ export async function sliceTotal(
       .execute();
     return { ...totalOf(reading, groups), weighted: weightOf(reading, groups) };
   }
-  return totalOf(
+  const total = totalOf(
     reading,
     await reading.db
       .selectFrom(dealEntries(reading, slice))
       .select([rowCount, sumMinorUnits('units').as('units')])
       .execute(),
   );
+  if (slice.figure !== 'outlook') return total;
+  const won = await sliceTotal(reading, { ...slice, figure: 'won' });
+  const closing = await sliceTotal(reading, { ...slice, figure: 'closing' });
+  return { ...total, expected: sumAmounts([won.amount ?? 0, closing.weighted ?? 0], reading.org.currency) };
 }

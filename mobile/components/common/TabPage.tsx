@@ -55,6 +55,8 @@ export function TopRow({ onBand, children }: { onBand?: boolean; children: React
 interface Props {
   title: string;
   subtitle?: string;
+  /** Where a title that is a figure leads. */
+  titleLink?: { label: string; onPress(): unknown };
   /** A search box or segments, which overlaps the band's edge. */
   control: ReactNode;
   /** Lets the content use a wide window's whole width. */
@@ -63,7 +65,7 @@ interface Props {
 }
 
 /** A main screen under the gradient band. */
-export function TabPage({ title, subtitle, control, wide, children }: Props) {
+export function TabPage({ title, subtitle, titleLink, control, wide, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-white">
@@ -87,6 +89,7 @@ export function TabPage({ title, subtitle, control, wide, children }: Props) {
               {subtitle}
             </Text>
           ) : null}
+          {titleLink && <Tap aria-label={titleLink.label} onPress={titleLink.onPress} className="absolute inset-0" />}
         </TopRow>
       </View>
       <View className="-mt-6 mb-1 w-full max-w-column self-center px-5">{control}</View>

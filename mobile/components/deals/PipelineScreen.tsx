@@ -12,6 +12,7 @@ import { TabPage } from '../common/TabPage';
 import { ForecastView } from '../oversight/ForecastView';
 import { useLens } from '../oversight/LensChips';
 import { TeamView } from '../oversight/TeamView';
+import { useRecordsOf } from '../reports/figures';
 import { DealBoard } from './board/DealBoard';
 import { DealList } from './DealList';
 import { PipelineFilters } from './PipelineFilters';
@@ -53,13 +54,14 @@ function Deals({ pipeline, isBoardEmpty }: { pipeline: PipelineFilter; isBoardEm
 export function PipelineScreen() {
   const viewer = useViewer();
   const { user, org } = viewer;
-  const [{ scope }] = useLens();
+  const [lens] = useLens();
+  const records = useRecordsOf(lens);
   const pipeline = usePipelineFilter();
   const { view, setView, setSearch, filter } = pipeline;
   const leadsTeam = user.role !== 'rep';
   const segment = leadsTeam ? view.segment : 'board';
   // Team and Forecast do not show the board's filters, so their header follows their own choice of people.
-  const reviewed = scope === 'team' ? {} : { ownerIds: peopleIn(viewer, scope) };
+  const reviewed = lens.scope === 'team' ? {} : { ownerIds: peopleIn(viewer, lens.scope) };
   const summary = useQuery(summarisePipeline, segment === 'board' ? filter : reviewed);
   return (
     <TabPage
@@ -68,6 +70,7 @@ export function PipelineScreen() {
         summary ? t('deals.openTotal', { amount: formatAmount(summary.total, org.currency) }) : t('deals.pipeline')
       }
       subtitle={summary ? t('deals.weightedTotal', { amount: formatAmount(summary.weighted, org.currency) }) : ' '}
+      titleLink={segment === 'board' ? undefined : { label: t('reports.figures.open'), onPress: records('open') }}
       control={
         leadsTeam ? (
           <Segments

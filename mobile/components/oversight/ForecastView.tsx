@@ -39,10 +39,12 @@ function OutlookCard({ title, outlook, isHeadline }: { title: string; outlook: O
           {title}
         </Text>
         {Number(target) > 0 && (
-          <Pill
-            tone={isShort ? 'amber' : 'green'}
-            label={t(`oversight.forecast.${isShort ? 'short' : 'ahead'}`, { amount: format(gap.replace('-', '')) })}
-          />
+          <Tap onPress={records('outlook')} className="-my-2.5 min-h-11 justify-center">
+            <Pill
+              tone={isShort ? 'amber' : 'green'}
+              label={t(`oversight.forecast.${isShort ? 'short' : 'ahead'}`, { amount: format(gap.replace('-', '')) })}
+            />
+          </Tap>
         )}
       </View>
       <View className="flex-row flex-wrap">
@@ -62,12 +64,14 @@ function OutlookCard({ title, outlook, isHeadline }: { title: string; outlook: O
           </Tap>
         ))}
       </View>
-      <Text size="small" tone="quiet">
-        {dotted(
-          t('oversight.forecast.expected', { amount: format(expected) }),
-          coverage !== null && t('oversight.forecast.coverage', { times: formatTenths(coverage) }),
-        )}
-      </Text>
+      <Tap onPress={records('outlook')} className="-mb-3 -mt-2 min-h-11 justify-center">
+        <Text size="small" tone="quiet">
+          {dotted(
+            t('oversight.forecast.expected', { amount: format(expected) }),
+            coverage !== null && t('oversight.forecast.coverage', { times: formatTenths(coverage) }),
+          )}
+        </Text>
+      </Tap>
     </Card>
   );
 }

@@ -24,7 +24,7 @@ async function expectList(reading, slice, figure) {
   const rows = [];
   for (let offset = 0; rows.length === offset; offset += PAGE)
     rows.push(...(await listSlice(reading, slice, { limit: PAGE, offset })));
-  const { count = rows.length, amount, weighted } = figure;
+  const { count = rows.length, amount, weighted, expected } = figure;
   const name = JSON.stringify(slice);
   expect(new Set(rows.map(({ id }) => id)).size, name).toBe(count);
   if (amount)
@@ -39,6 +39,7 @@ async function expectList(reading, slice, figure) {
     count,
     ...(amount && { amount }),
     ...(weighted && { weighted }),
+    ...(expected && { expected }),
   });
 }
 
@@ -84,7 +85,7 @@ async function checkForecast({ reading, lens, expected, list }) {
     expect(outlook).toMatchObject(expected.outlook(outlook.lens.offset ?? 0, outlook.lens.period));
     await list('closing', { amount: outlook.open, weighted: outlook.weighted }, outlook.lens);
   }
-  await list('outlook', { amount: sumAmounts([total.won, total.open], 'USD') });
+  await list('outlook', { amount: sumAmounts([total.won, total.open], 'USD'), expected: total.expected });
 }
 
 async function checkWaterfall({ reading, lens, expected, list }) {
