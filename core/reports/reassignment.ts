@@ -1,9 +1,19 @@
 import { sql, type SqlBool } from 'kysely';
 import { openCaseStatuses } from '../cases/schema';
+import { isOwned } from '../changes/filing';
 import type { OwnedTable } from '../changes/ownership';
 import type { Reading } from '../database/reading';
 import { countRows } from '../database/reading';
 import { liveQuoteStatuses } from '../quotes/schema';
+import type { Viewer } from '../team/directory';
+import type { Listed } from './records';
+
+/** A list behind a figure can hold a converted lead, or a deal that has left the team. */
+export const mayReassign = ({ user, team }: Viewer, row: Listed) =>
+  user.role !== 'rep' &&
+  isOwned(row.table) &&
+  team.has(row.ownerId) &&
+  !('status' in row && row.status === 'converted');
 
 export type Moving = Partial<Record<OwnedTable | 'tasks', number>>;
 

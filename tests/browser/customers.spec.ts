@@ -312,3 +312,38 @@ test('a contact moves, and a deleted customer is restored with what it held', as
   await app.tab('Contacts (1)');
   await app.sees('Head Buyer');
 });
+
+test('an admin hands out all that a search finds, and then the rest as far as the limit', async ({ firm, phoneOf }) => {
+  const { admin, rep, colleague } = firm;
+  await admin.saveAll(
+    Array.from({ length: 550 }, (_, n) => item('accounts', { name: `Firm ${n}`, address: n < 40 ? 'Leeds' : 'York' })),
+  );
+  const app = await phoneOf(admin);
+  async function reassignTo(name, count) {
+    await app.tap('Reassign');
+    await app.field('New owner').selectOption({ label: name });
+    await app.sees(`${count} customers`);
+    await app.tap('Reassign');
+    await expect(app.button('Stop selecting')).toBeHidden({ timeout: 60_000 });
+    await app.sync();
+  }
+  await app.tab('Customers');
+  await app.fill({ Search: 'leeds' });
+  await app.sees('Customers · 40');
+  await tapAll(app, 'Select', 'Select all');
+  await app.sees('40 selected');
+  await app.field('Select Firm 0').click();
+  await app.shot('customers-selecting');
+  await reassignTo('Rep North', 39);
+  expect(await rep.all('accounts')).toHaveLength(39);
+
+  await app.fill({ Search: 'york' });
+  await app.sees('Customers · 510');
+  await tapAll(app, 'Select', 'Select all');
+  await app.sees('500 selected, the most at one time');
+  await reassignTo('Rep South', 500);
+  await expect
+    .poll(() => colleague.call('GET', '/notifications'))
+    .toMatchObject({ notifications: [{ title: 'Admin gave you 500 customers' }] });
+  expect(await colleague.all('accounts')).toHaveLength(500);
+});

@@ -103,7 +103,9 @@ test('a manager reviews her whole tree, approves and reassigns, and each phone f
   await app.sees('1 deal · $20,000', 'Weighted $12,000');
   await app.tap('Select');
   await app.tap(/^Line upgrade/);
-  await app.tap('Reassign 1');
+  await app.sees('1 selected');
+  await app.tap('Reassign');
+  await app.sees('What moves');
   await app.tap('Reassign');
   await app.sees('New owner required', '1 deal');
   await app.field('New owner').selectOption({ label: 'Rep South' });
@@ -165,6 +167,12 @@ test('a review on a train: targets, forecast, changes, losses and a rep’s page
   await app.shot('forecast');
   await app.tap('Open: $62,000 · This month');
   await app.sees('2 deals · $62,000', 'Weighted $16,200');
+  await app.tap('Back');
+  await app.tap('$42,600 short');
+  await app.sees('3 deals · $93,200', '$47,400 expected');
+  await app.tap('Back');
+  await app.tap('Open deals');
+  await app.sees('3 deals · $68,000');
   await app.tap('Back');
 
   await app.tap('What changed');

@@ -18,3 +18,7 @@ export function IconDisc({ name }: { name: IconName }) {
     </View>
   );
 }
+
+export const ChoiceTick = ({ isChosen, size = 22 }: { isChosen: boolean; size?: number }) => (
+  <Icon name={isChosen ? 'check-circle' : 'circle'} size={size} color={isChosen ? 'brand' : 'quiet'} />
+);

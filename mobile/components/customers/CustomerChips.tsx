@@ -3,7 +3,7 @@ import type { Point } from '@sales-crm/core/location/schema';
 import { currentPosition } from '../../device/position';
 import { t } from '../../i18n/i18n';
 import { useQuery } from '../../store/hooks';
-import { ChipRow, MenuChip } from '../common/Chips';
+import { Chip, ChipRow, MenuChip } from '../common/Chips';
 import { all } from '../common/options';
 import { OwnerChip } from '../common/OwnerChip';
 
@@ -44,9 +44,10 @@ interface Props {
   /** Finding the industries and tags reads every customer, so it waits for the list's first page. */
   isListShown: boolean;
   onChange(view: Partial<CustomerView>): void;
+  onSelect: (() => void) | undefined;
 }
 
-export function CustomerChips({ view, isListShown, onChange }: Props) {
+export function CustomerChips({ view, isListShown, onChange, onSelect }: Props) {
   const facets = useQuery(customerFacets, isListShown ? {} : null);
   async function sortBy(sort: CustomerView['sort']) {
     const here = sort === 'distance' ? await currentPosition() : null;
@@ -54,6 +55,7 @@ export function CustomerChips({ view, isListShown, onChange }: Props) {
   }
   return (
     <ChipRow>
+      {onSelect && <Chip label={t('common.selection.start')} onPress={onSelect} />}
       <MenuChip label={t('customers.sort')} options={sortOptions} value={view.sort} onChange={sortBy} />
       <OwnerChip value={view.ownerId} onChange={onChange} />
       <MenuChip

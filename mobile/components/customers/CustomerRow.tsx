@@ -10,6 +10,7 @@ import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 import { CallButton } from '../contact/CallButton';
 import { pointOf } from '../location/coordinates';
+import { selectable, type Selectable } from '../selection/selectable';
 import { formatLastContact } from './customerText';
 
 function distanceTo(origin: Point | null, place: Point | null) {
@@ -18,13 +19,12 @@ function distanceTo(origin: Point | null, place: Point | null) {
   return t('customers.kilometres', { distance: formatNumber(kilometres.toFixed(kilometres < 10 ? 1 : 0)) });
 }
 
-export const CustomerRow = memo(function CustomerRow({
-  customer,
-  origin,
-}: {
+interface Props extends Selectable {
   customer: ListedCustomer;
   origin: Point | null;
-}) {
+}
+
+export const CustomerRow = memo(function CustomerRow({ customer, origin, ...selection }: Props) {
   const navigation = useNavigation();
   const { org, user, users } = useViewer();
   const { id, name, ownerId, industry, matchedContact, lastContactAt, openValue } = customer;
@@ -41,6 +41,7 @@ export const CustomerRow = memo(function CustomerRow({
       recordId={id}
       action={<CallButton subject={{ table: 'accounts', id }} name={name} />}
       onPress={() => navigation.navigate('Customer', { id })}
+      {...selectable(id, name, selection)}
     >
       <Text size="small" tone={isQuiet ? 'amber' : 'quiet'}>
         {lastContactAt

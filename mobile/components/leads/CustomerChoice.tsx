@@ -8,7 +8,7 @@ import { useQuery, useRecord, useViewer } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { RecordPicker } from '../common/fields/RecordField';
-import { Icon } from '../common/Icon';
+import { ChoiceTick } from '../common/Icon';
 
 /** Holds `joinedId`: the customer that a lead joins, or null for a new one. Customers that look alike are suggested. */
 export function CustomerChoice({ lead: { company, email, phone } }: { lead: Row<'leads'> }) {
@@ -45,13 +45,7 @@ export function CustomerChoice({ lead: { company, email, phone } }: { lead: Row<
           subtitle={why}
           subtitleTone="amber"
           selected={id === joinedId}
-          badge={
-            <Icon
-              name={id === joinedId ? 'check-circle' : 'circle'}
-              size={22}
-              color={id === joinedId ? 'brand' : 'quiet'}
-            />
-          }
+          badge={<ChoiceTick isChosen={id === joinedId} />}
           onPress={() => field.onChange(id)}
         />
       ))}

@@ -28,7 +28,7 @@ export function LeadFilters({ filters, onChange, onSelect }: Props) {
         <ChoiceChips options={statuses} value={filters.status} onChange={(status) => onChange({ status })} />
       </ChipRow>
       <ChipRow>
-        <Chip label={t('leads.select')} onPress={onSelect} />
+        <Chip label={t('common.selection.start')} onPress={onSelect} />
         <MenuChip
           label={t('leads.sort')}
           options={sorts}

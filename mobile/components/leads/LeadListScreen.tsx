@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { countLeads, hasLeads, listLeads } from '@sales-crm/core/leads/queries';
-import { useCallback, useState } from 'react';
+import { countLeads, hasLeads, listLeads, type ListedLead } from '@sales-crm/core/leads/queries';
+import { useState } from 'react';
 import { dotted, formatNumber } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { usePagedQuery, useQuery } from '../../store/hooks';
@@ -10,15 +10,19 @@ import { useOwnedFilters } from '../common/OwnerChip';
 import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { TabPage } from '../common/TabPage';
+import { SelectionBar } from '../selection/SelectionBar';
+import { useSelection } from '../selection/useSelection';
 import { useNow } from '../tasks/useNow';
 import { ImportLink } from '../transfer/ImportLink';
 import { LeadFilters, type Filters } from './LeadFilters';
 import { LeadRow } from './LeadRow';
-import { SelectionBar } from './SelectionBar';
-import { toggled } from './SelectMark';
+import { SelectedLeads } from './SelectedLeads';
 
 const UNFILTERED = { status: null, ownerId: null, source: null, flag: null };
 const DEFAULTS: Filters = { ...UNFILTERED, status: 'open', sort: 'newest' };
+
+/** A converted lead is read-only. */
+const changeableId = ({ id, status }: ListedLead) => (status === 'converted' ? null : id);
 
 function NoLeads({ onClear }: { onClear: (() => void) | undefined }) {
   const navigation = useNavigation();
@@ -42,10 +46,10 @@ export function LeadListScreen() {
   const now = useNow();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useOwnedFilters('leads', DEFAULTS);
-  const [selection, setSelection] = useState<string[] | null>(null);
-  const toggle = useCallback((id: string) => setSelection((ids) => toggled(ids ?? [], id)), []);
   const { sort, ...narrowing } = filters;
-  const list = usePagedQuery(listLeads, { ...narrowing, search, sort });
+  const listed = { ...narrowing, search, sort };
+  const list = usePagedQuery(listLeads, listed);
+  const selection = useSelection(listLeads, listed, changeableId);
   const count = useQuery(countLeads, { ...narrowing, search }, { after: list });
   const isFiltered = Object.values(narrowing).some(Boolean);
   return (
@@ -53,16 +57,23 @@ export function LeadListScreen() {
       title={dotted(t('leads.title'), count !== undefined && formatNumber(count))}
       control={<SearchBox hint={t('leads.searchHint')} onSearch={setSearch} />}
     >
-      <LeadFilters filters={filters} onChange={setFilters} onSelect={() => setSelection(selection ? null : [])} />
+      <LeadFilters filters={filters} onChange={setFilters} onSelect={selection.startOrStop} />
       <PagedList
         list={list}
         empty={<NoLeads onClear={isFiltered ? () => setFilters(UNFILTERED) : undefined} />}
         renderRow={(lead) => (
-          <LeadRow lead={lead} now={now} isSelected={selection?.includes(lead.id)} onToggle={toggle} />
+          <LeadRow
+            lead={lead}
+            now={now}
+            isSelected={selection.ids?.includes(lead.id)}
+            onToggle={changeableId(lead) ? selection.toggle : undefined}
+          />
         )}
       />
-      {selection ? (
-        <SelectionBar ids={selection} onDone={() => setSelection(null)} />
+      {selection.ids ? (
+        <SelectionBar table="leads" selection={selection}>
+          <SelectedLeads ids={selection.ids} onDone={selection.stop} />
+        </SelectionBar>
       ) : (
         <AddButton label={t('leads.newTitle')} onPress={() => navigation.navigate('LeadForm')} />
       )}

@@ -10,7 +10,7 @@ import { RowCard } from '../common/Card';
 import { Pill, type PillTone } from '../common/Pill';
 import { Text, type TextTone } from '../common/Text';
 import { CallButton } from '../contact/CallButton';
-import { SelectMark } from './SelectMark';
+import { selectable, type Selectable } from '../selection/selectable';
 
 const TONES: Record<LeadStatus, PillTone> = {
   new: 'blue',
@@ -37,26 +37,18 @@ function standingOf(lead: ListedLead, now: string): [text: string | null, tone: 
   return [dotted(t(`leads.flags.${flag}`), count > 0 && t('leads.quietDays', { count })), 'amber'];
 }
 
-interface Props {
+interface Props extends Selectable {
   lead: ListedLead;
   now: string;
-  /** Undefined unless the list is selecting. */
-  isSelected: boolean | undefined;
-  onToggle(id: string): void;
 }
 
-export const LeadRow = memo(function LeadRow({ lead, now, isSelected, onToggle }: Props) {
+export const LeadRow = memo(function LeadRow({ lead, now, ...selection }: Props) {
   const navigation = useNavigation();
   const { user, users } = useViewer();
   const { id, company, contactName, source, status, ownerId, phone, doNotContact } = lead;
   const [standing, tone] = standingOf(lead, now);
-  const toggle = () => onToggle(id);
-  const isSelecting = isSelected !== undefined;
-  // A converted lead is read-only, and is called as its customer.
-  const isLive = status !== 'converted';
-  const control = isSelecting
-    ? isLive && <SelectMark label={t('leads.selectLead', { company })} checked={isSelected} onPress={toggle} />
-    : isLive && phone !== null && !doNotContact && <CallButton subject={{ table: 'leads', id }} name={company} />;
+  // A converted lead is called as its customer.
+  const mayCall = status !== 'converted' && phone !== null && !doNotContact;
   return (
     <RowCard
       title={company}
@@ -66,10 +58,9 @@ export const LeadRow = memo(function LeadRow({ lead, now, isSelected, onToggle }
         ownerId !== user.id && users.get(ownerId)?.name,
       )}
       recordId={id}
-      selected={isSelected}
-      action={control}
-      onPress={() => (isSelecting ? isLive && toggle() : navigation.navigate('Lead', { id }))}
-      onLongPress={isLive ? toggle : undefined}
+      action={mayCall && <CallButton subject={{ table: 'leads', id }} name={company} />}
+      onPress={() => navigation.navigate('Lead', { id })}
+      {...selectable(id, company, selection)}
     >
       <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <LeadStatusPill status={status} />

@@ -15,8 +15,8 @@ import { PagedList } from '../common/PagedList';
 import { SearchBox } from '../common/SearchBox';
 import { Text } from '../common/Text';
 import { ListSkeleton } from '../skeletons/ListSkeleton';
+import { SelectMark } from '../selection/SelectMark';
 import { PhoneContactsReview } from './PhoneContactsReview';
-import { SelectMark } from './SelectMark';
 
 function ManualEntry() {
   const navigation = useNavigation();

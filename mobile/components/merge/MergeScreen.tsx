@@ -10,7 +10,7 @@ import { useRecord, useViewer } from '../../store/hooks';
 import { showDone } from '../../store/toasts';
 import { Button } from '../common/Button';
 import { confirm } from '../common/Dialog';
-import { Icon } from '../common/Icon';
+import { ChoiceTick } from '../common/Icon';
 import { Page, useGoBack } from '../common/Page';
 import { Tap } from '../common/Tap';
 import { Heading, Text } from '../common/Text';
@@ -52,7 +52,7 @@ function Value({
       onPress={onPress}
       className={`min-h-12 min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-2xl border p-3 ${isChosen ? 'border-brand bg-tint' : 'border-line'}`}
     >
-      <Icon name={isChosen ? 'check-circle' : 'circle'} size={16} color={isChosen ? 'brand' : 'quiet'} />
+      <ChoiceTick isChosen={isChosen} size={16} />
       <Text size="small" className="min-w-0 shrink">
         {value}
       </Text>

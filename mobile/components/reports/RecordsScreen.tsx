@@ -1,4 +1,6 @@
+import { casePriorities } from '@sales-crm/core/cases/schema';
 import { mayUseScope, personOf, rangeOf } from '@sales-crm/core/reports/lens';
+import { mayReassign } from '@sales-crm/core/reports/reassignment';
 import {
   isDated,
   listSlice,
@@ -17,20 +19,19 @@ import type { ScreenProps } from '../../app/routes';
 import { dotted, formatDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { usePagedQuery, useQuery, useViewer } from '../../store/hooks';
-import { Button, IconButton } from '../common/Button';
+import { IconButton } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Icon } from '../common/Icon';
 import { Page } from '../common/Page';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
-import { toggled } from '../leads/SelectMark';
 import { CommentSheet } from '../oversight/CommentSheet';
-import { ReassignSheet } from '../oversight/ReassignSheet';
+import { selectable } from '../selection/selectable';
+import { SelectionBar } from '../selection/SelectionBar';
+import { useSelection } from '../selection/useSelection';
 import { useMoney } from './figures';
 import { ListedRow } from './ListedRow';
 import { Unavailable } from './Unavailable';
 import { useOpenListed } from './useOpenListed';
-import { casePriorities } from '@sales-crm/core/cases/schema';
 
 function titleOf({ stages }: Viewer, { figure, part }: Slice) {
   const step = figure === 'step' && steps.find((each) => each === part);
@@ -58,7 +59,7 @@ function Total({ slice }: { slice: Slice }) {
   const money = useMoney();
   const total = useQuery(sliceTotal, slice);
   if (!total?.count) return null;
-  const { count, amount, weighted } = total;
+  const { count, amount, weighted, expected } = total;
   return (
     <View className="mx-4 mb-3 flex-row flex-wrap justify-between gap-x-3 rounded-2xl bg-panel px-4 py-3">
       <Text strong tone="brand-deep">
@@ -67,6 +68,7 @@ function Total({ slice }: { slice: Slice }) {
           : t('reports.records.count', { count })}
       </Text>
       {weighted && <Text tone="brand-deep">{t('reports.records.weighted', { amount: money.exact(weighted) })}</Text>}
+      {expected && <Text tone="brand-deep">{t('oversight.forecast.expected', { amount: money.exact(expected) })}</Text>}
     </View>
   );
 }
@@ -76,17 +78,11 @@ function Records({ slice }: { slice: Slice }) {
   const open = useOpenListed();
   const list = usePagedQuery(listSlice, slice);
   const table = tableOf(slice);
-  const [chosen, setChosen] = useState<string[] | null>(null);
-  const [isReassigning, setReassigning] = useState(false);
   const [commented, setCommented] = useState<Listed | null>(null);
-  const maySelect =
-    viewer.user.role !== 'rep' &&
-    table !== 'activities' &&
-    Boolean(list.rows?.some((row) => row.table !== 'handovers'));
-  const toggle = (id: string) => setChosen(toggled(chosen ?? [], id));
+  const idOf = (row: Listed) => (mayReassign(viewer, row) ? row.recordId : null);
+  const selection = useSelection(listSlice, slice, idOf);
 
   function actionFor(row: Listed) {
-    if (chosen) return <Icon name={chosen.includes(row.recordId) ? 'check-circle' : 'circle'} />;
     if (row.table !== 'deals' || row.ownerId === viewer.user.id || !viewer.team.has(row.ownerId)) return undefined;
     return (
       <IconButton
@@ -104,21 +100,9 @@ function Records({ slice }: { slice: Slice }) {
       subtitle={subtitleOf(viewer, slice)}
       scrolls={false}
       actions={
-        maySelect && (
-          <IconButton
-            icon={chosen ? 'x' : 'check-square'}
-            label={t(chosen ? 'reports.records.stopSelecting' : 'reports.records.select')}
-            onPress={() => setChosen(chosen ? null : [])}
-          />
-        )
-      }
-      footer={
-        chosen && (
-          <Button
-            label={t('reports.records.reassign', { count: chosen.length })}
-            disabled={chosen.length === 0}
-            onPress={() => setReassigning(true)}
-          />
+        !selection.ids &&
+        list.rows?.some(idOf) && (
+          <IconButton icon="check-square" label={t('common.selection.start')} onPress={selection.startOrStop} />
         )
       }
     >
@@ -130,20 +114,15 @@ function Records({ slice }: { slice: Slice }) {
           <ListedRow
             row={row}
             action={actionFor(row)}
-            selected={chosen?.includes(row.recordId)}
-            onPress={() => (chosen ? toggle(row.recordId) : open(row))}
-            onLongPress={maySelect ? () => toggle(row.recordId) : undefined}
+            onPress={() => open(row)}
+            {...selectable(row.recordId, row.title, {
+              isSelected: selection.ids?.includes(row.recordId),
+              onToggle: idOf(row) ? selection.toggle : undefined,
+            })}
           />
         )}
       />
-      {isReassigning && chosen && table !== 'activities' && (
-        <ReassignSheet
-          table={table}
-          ids={chosen}
-          onDone={() => setChosen(null)}
-          onClose={() => setReassigning(false)}
-        />
-      )}
+      {table !== 'activities' && <SelectionBar table={table} selection={selection} />}
       {commented && (
         <CommentSheet
           dealId={commented.recordId}

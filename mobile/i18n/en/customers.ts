@@ -12,7 +12,7 @@ export const customers = {
   quiet: 'No contact',
   anyTime: 'Any last contact',
   quietFor: 'No contact for {{count}} days',
-  neverContacted: 'No contact yet',
+  neverContacted: 'Not contacted yet',
   contacted: 'Last contact: {{when}}',
   open: '{{amount}} open',
   kilometres: '{{distance}} km',

@@ -39,12 +39,6 @@ export const leads = {
   quietDays_one: '{{count}} day',
   quietDays_other: '{{count}} days',
 
-  select: 'Select',
-  selected: '{{count}} selected',
-  selectHint: 'Tap the leads to select',
-  selectLead: 'Select {{company}}',
-  stopSelecting: 'Stop selecting',
-  reassign: 'Reassign',
   changeStatus: 'Change status',
   statusChanged_one: 'Lead marked {{status}}',
   statusChanged_other: '{{count}} leads marked {{status}}',

@@ -28,9 +28,6 @@ export const reports = {
     slipped: 'Slipped from {{from}} to {{to}}',
     departed: 'A deal now with another team',
     departedOn: 'Moved: {{date}}',
-    select: 'Select',
-    stopSelecting: 'Stop selecting',
-    reassign: 'Reassign {{count}}',
   },
   figures: {
     open: 'Open deals',

@@ -11,7 +11,7 @@ import { reasonOf } from '../../../store/toasts';
 import { Button } from '../../common/Button';
 import { RowCard } from '../../common/Card';
 import { EmptyState, NoMatches } from '../../common/EmptyState';
-import { Icon } from '../../common/Icon';
+import { ChoiceTick } from '../../common/Icon';
 import { PagedList } from '../../common/PagedList';
 import { SearchBox } from '../../common/SearchBox';
 import { Sheet } from '../../common/Sheet';
@@ -97,7 +97,7 @@ export function ProductPicker({ accountId, present = [], onAdd, onClose }: Props
               selected={isChosen}
               badge={
                 <View role="img" aria-label={t(isChosen ? 'quotes.chosen' : 'quotes.notChosen')}>
-                  <Icon name={isChosen ? 'check-circle' : 'circle'} size={22} color={isChosen ? 'brand' : 'quiet'} />
+                  <ChoiceTick isChosen={isChosen} />
                 </View>
               }
               onPress={() =>

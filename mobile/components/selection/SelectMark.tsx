@@ -1,4 +1,4 @@
-import { Icon } from '../common/Icon';
+import { ChoiceTick } from '../common/Icon';
 import { Tap } from '../common/Tap';
 
 /** The tick at the end of a row that can be picked. */
@@ -10,9 +10,6 @@ export const SelectMark = ({ label, checked, onPress }: { label: string; checked
     onPress={onPress}
     className="h-11 w-11 items-center justify-center"
   >
-    <Icon name={checked ? 'check-circle' : 'circle'} size={24} color={checked ? 'brand' : 'quiet'} />
+    <ChoiceTick isChosen={checked} size={24} />
   </Tap>
 );
-
-export const toggled = (ids: readonly string[], id: string) =>
-  ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
