@@ -1,5 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import { createRequire } from 'node:module';
+import { execSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 
 interface Resolved {
@@ -7,8 +6,7 @@ interface Resolved {
   ios: { infoPlist: Record<string, unknown>; entitlements: object };
 }
 
-const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-const printed = execFileSync(process.execPath, [cli, 'config', '--type', 'introspect', '--json'], {
+const printed = execSync('npx expo config --type introspect --json', {
   cwd: 'mobile',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   encoding: 'utf8',
