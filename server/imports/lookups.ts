@@ -16,6 +16,7 @@ export interface Lookup {
 }
 
 type IdsByKey = Map<string, Set<string>>;
+export type Groups = Map<Lookup, Map<unknown, IdsByKey>>;
 
 function file(group: IdsByKey, lookup: Lookup, record: Fields) {
   for (const key of lookup.keysOf(record)) group.set(key, (group.get(key) ?? new Set()).add(record.id as string));
@@ -23,14 +24,13 @@ function file(group: IdsByKey, lookup: Lookup, record: Fields) {
 
 /**
  * Reads each group's keys once, so that a customer's thousand contacts are not compared again for each of her rows.
- * Good for one transaction, whose writes it must be told of.
+ * It must be told of every write.
  */
 export class Lookups {
-  private readonly groups = new Map<Lookup, Map<unknown, IdsByKey>>();
-
   constructor(
-    private readonly store: RowStore,
+    readonly store: RowStore,
     private readonly orgId: string,
+    readonly groups: Groups = new Map(),
   ) {}
 
   /** The records, deleted or not and of any organisation, that have `value` in the lookup's column and any of the keys. */
@@ -46,7 +46,7 @@ export class Lookups {
     return found;
   }
 
-  learn(writes: Iterable<Write>) {
+  learn(writes: Pick<Write, 'table' | 'after'>[]) {
     for (const { table, after } of writes)
       for (const [lookup, groups] of this.groups) {
         const group = lookup.table === table && groups.get(after[lookup.column]);

@@ -1,17 +1,16 @@
-import type { Write } from '@sales-crm/core/changes/Change';
 import { invalid } from '@sales-crm/core/changes/refusal';
 import { decodeRow } from '@sales-crm/core/database/codec';
 import { nameColumns } from '@sales-crm/core/database/names';
 import { runPrepared } from '@sales-crm/core/database/prepared';
-import { RowStore, untyped } from '@sales-crm/core/database/rows';
-import type { AnyRow, Database, TableName } from '@sales-crm/core/database/tables';
+import { untyped, type RowStore } from '@sales-crm/core/database/rows';
+import type { AnyRow, TableName } from '@sales-crm/core/database/tables';
 import { roundMoney } from '@sales-crm/core/money/amounts';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { phoneKey } from '@sales-crm/core/text/phone';
 import { emailKey, fold, nameKey } from '@sales-crm/core/text/search';
 import type { ImportKind } from '@sales-crm/core/transfer/contract';
 import type { Fields } from './drafts';
-import { Lookups, type Lookup } from './lookups';
+import type { Lookup, Lookups } from './lookups';
 
 type Owned = Exclude<ImportKind, 'products'>;
 
@@ -54,20 +53,13 @@ const dealsByCustomer: Lookup = {
 /** Finds the record that a row stands for, among those that the importing user may change. */
 export class Matcher {
   private readonly store: RowStore;
-  private readonly lookups: Lookups;
 
   constructor(
-    private readonly db: Database,
+    private readonly lookups: Lookups,
     private readonly viewer: Viewer,
     private readonly isFromThisImport: (id: string) => boolean,
   ) {
-    this.store = new RowStore(db, viewer.org.currency);
-    this.lookups = new Lookups(this.store, viewer.org.id);
-  }
-
-  /** Lets later rows find what an earlier one saved. */
-  learn(writes: Iterable<Write>) {
-    this.lookups.learn(writes);
+    this.store = lookups.store;
   }
 
   async lead(fields: Fields, ownerId?: string) {
@@ -164,9 +156,10 @@ export class Matcher {
 
   private async byKey(table: ImportKind, column: string, key: string) {
     const { id, currency } = this.viewer.org;
+    const { db } = this.store;
     const build = () =>
-      untyped(this.db).selectFrom<string>(table).selectAll().where(column, '=', key).where('orgId', '=', id);
-    const stored = await runPrepared(this.db, `match ${table}`, build, [key, id]);
+      untyped(db).selectFrom<string>(table).selectAll().where(column, '=', key).where('orgId', '=', id);
+    const stored = await runPrepared(db, `match ${table}`, build, [key, id]);
     return this.live(
       table,
       stored.map((row) => decodeRow(table, row, currency) as AnyRow),

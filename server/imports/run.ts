@@ -3,11 +3,11 @@ import { applyChange, editTime } from '@sales-crm/core/changes/applyChange';
 import type { Write } from '@sales-crm/core/changes/Change';
 import { invalid, Refusal } from '@sales-crm/core/changes/refusal';
 import { underSavepoint } from '@sales-crm/core/database/savepoint';
-import { sharedTables } from '@sales-crm/core/database/tables';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { rowsDone, type ImportChoices } from '@sales-crm/core/transfer/contract';
 import type { ServerDatabase, ServerTables } from '../database/tables';
 import type { Services } from '../services';
+import { carryLookups, resumeLookups } from './carriedLookups';
 import { missingFields, type Mapping } from './columns';
 import { draftOf } from './drafts';
 import { RowEdits, type EditSetting } from './edits';
@@ -70,11 +70,12 @@ async function importSomeRows(step: Step, withSavepoints: boolean) {
   const { db } = transaction;
   const { mapping, conventions, answers, duplicates } = JSON.parse(job.plan as string) as Plan;
   const layout = { ...layoutOf(await sourceOf(db, viewer, job), { columns: {}, answers }, viewer), mapping };
+  const lookups = await resumeLookups(step);
   const setting: EditSetting = {
     viewer,
     duplicates,
     tag: job.tag,
-    matcher: new Matcher(sharedTables(db), viewer, (id) => id.startsWith(idPrefixOf(job))),
+    matcher: new Matcher(lookups, viewer, (id) => id.startsWith(idPrefixOf(job))),
     newId: (row, table) => recordIdOf(job, row, table),
   };
   const counts = { created: job.created, updated: job.updated, skipped: job.skipped, refused: job.refused };
@@ -83,7 +84,7 @@ async function importSomeRows(step: Step, withSavepoints: boolean) {
   async function importRow(row: SheetRow) {
     try {
       const edits = await RowEdits.of(setting, job.kind, row.row, draftOf(job.kind, readRow(layout, conventions, row)));
-      if (edits.edits.length > 0) setting.matcher.learn(await save(step, edits, withSavepoints));
+      if (edits.edits.length > 0) lookups.learn(await save(step, edits, withSavepoints));
       return edits.outcome;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -104,6 +105,7 @@ async function importSomeRows(step: Step, withSavepoints: boolean) {
   } while (done < job.total && hasTime());
   const isDone = done === job.total;
   if (isDone) await db.deleteFrom('importChunks').where('importId', '=', job.id).execute();
+  else carryLookups(step, done, lookups);
   return updateJob(db, job, { ...counts, status: isDone ? 'done' : 'running' });
 }
 

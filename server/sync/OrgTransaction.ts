@@ -37,6 +37,10 @@ export class OrgTransaction {
     return new OrgTransaction(db, state, await directories.roster(db, state));
   }
 
+  get lastStamp() {
+    return this.state.stamp;
+  }
+
   readonly nextStamp = () => ++this.state.stamp;
 
   viewer(userId: string) {

@@ -162,6 +162,37 @@ test('after a failure in mid-import, other processes finish it together with no 
   expect(await rep.all('leads')).toHaveLength(1500);
 });
 
+test('a row finds a deal that a colleague added or renamed while the import ran', async () => {
+  const { rep, manager } = await server.firm();
+  const account = await rep.save('accounts', { name: 'Walk-in' });
+  const old = await rep.save('deals', { title: 'Old name', accountId: account.id });
+  const titles = [
+    ...Array.from({ length: 300 }, (_, index) => `Order ${index}`),
+    'Order 7',
+    'Added',
+    'New name',
+    'Old name',
+  ];
+  const { id } = await uploadFile(
+    rep,
+    'deals',
+    ['Customer,Deal', ...titles.map((title) => `Walk-in,${title}`)].join('\n'),
+  );
+  await rep.call('POST', `/imports/${id}/start`, {});
+  const { change } = OrgTransaction.prototype;
+  let saves = 0;
+  const slowed = vi.spyOn(OrgTransaction.prototype, 'change').mockImplementation(async function (...args) {
+    // A slow row uses up the whole call.
+    if (++saves === 250) await pause(1000);
+    return change.apply(this, args);
+  });
+  while (saves < 250) await rep.call('POST', `/imports/${id}/continue`);
+  slowed.mockRestore();
+  await manager.save('deals', { title: 'Added', accountId: account.id, ownerId: rep.id });
+  await manager.save('deals', { title: 'New name' }, old.id);
+  expect(await finish(rep, id)).toMatchObject({ created: 301, skipped: 3 });
+});
+
 test('names with wildcards in them find their own contacts and deals again, and no others', async () => {
   const { rep } = await server.firm();
   const names = ['100% Ann', 'A_n', 'Ann', 'Back\\', 'Ünal 🙂 Öz'];
