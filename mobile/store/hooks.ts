@@ -3,7 +3,7 @@ import { findRecord } from '@sales-crm/core/database/reading';
 import type { Row, TableName } from '@sales-crm/core/database/tables';
 import type { Viewer } from '@sales-crm/core/team/directory';
 import { createContext, useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
-import { isFullPage, queries, type PagedQuery, type Query } from './queries';
+import { isFullPage, queries, type Answer, type PagedQuery, type Query } from './queries';
 
 export const ViewerContext = createContext<Viewer | null>(null);
 
@@ -38,12 +38,19 @@ function useIsShown() {
 /** Leaves out a query's progress, each step of which would draw its screen again. */
 const answerOnly = <Data>({ currentData, error }: { currentData?: Data; error?: unknown }) => ({ currentData, error });
 
-/** Covered screens keep their last answer and stop querying, which leaves the database to the screen in front. */
-function useLastAnswer<Answer>(answer: Answer | undefined, error: unknown) {
-  const [last, setLast] = useState(answer);
-  if (error) throw error;
-  if (answer !== undefined && answer !== last) setLast(answer);
-  return answer ?? last;
+/**
+ * A covered screen keeps its last answer and rests, which leaves the database to the screen in front. One that has no
+ * answer yet does ask, so that a tab drawn ahead has its records ready.
+ */
+function useLastAnswer<Data>() {
+  const [last, setLast] = useState<Data>();
+  const isShown = useIsShown();
+  function latest(answer: Data | undefined, error: unknown) {
+    if (error) throw error;
+    if (answer !== undefined && answer !== last) setLast(answer);
+    return answer ?? last;
+  }
+  return { isResting: !isShown && last !== undefined, latest };
 }
 
 interface Options {
@@ -56,12 +63,12 @@ interface Options {
  * `query` must be a module-level function and `args` plain JSON. Null `args` ask nothing.
  */
 export function useQuery<Args, Result>(query: Query<Args, Result>, args: Args | null, { after }: Options = {}) {
-  const isShown = useIsShown();
+  const { isResting, latest } = useLastAnswer<Answer>();
   const { currentData, error } = queries.useReadQuery(
     { query, args },
-    { skip: args === null || !isShown || after?.isLoading, selectFromResult: answerOnly },
+    { skip: args === null || isResting || after?.isLoading, selectFromResult: answerOnly },
   );
-  const answer = useLastAnswer(currentData, error);
+  const answer = latest(currentData, error);
   return args === null ? undefined : (answer?.result as Result | undefined);
 }
 
@@ -74,11 +81,12 @@ export interface Paged<Item> {
 
 /** Like `useQuery`, for a list that is read a page at a time. */
 export function usePagedQuery<Args, Item>(query: PagedQuery<Args, Item>, args: Args): Paged<Item> {
+  const { isResting, latest } = useLastAnswer<{ pages: Answer[] }>();
   const { currentData, error, fetchNextPage } = queries.usePagesInfiniteQuery(
     { query, args },
-    { skip: !useIsShown(), selectFromResult: answerOnly },
+    { skip: isResting, selectFromResult: answerOnly },
   );
-  const answer = useLastAnswer(currentData, error);
+  const answer = latest(currentData, error);
   const rows = useMemo(() => answer?.pages.flatMap(({ result }) => result as Item[]), [answer]);
   const hasMore = isFullPage(currentData?.pages.at(-1));
   return { rows, isLoading: !currentData, loadMore: () => void (hasMore && fetchNextPage()) };

@@ -14,7 +14,7 @@ interface Call {
   args: unknown;
 }
 
-interface Answer {
+export interface Answer {
   result: unknown;
   tables: TableName[];
 }

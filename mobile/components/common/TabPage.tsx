@@ -52,6 +52,9 @@ export function TopRow({ onBand, children }: { onBand?: boolean; children: React
   );
 }
 
+// On its own, so that a change of tab does not draw each band again.
+const LightStatusBar = () => useIsFocused() && <StatusBar style="light" />;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -69,7 +72,7 @@ export function TabPage({ title, subtitle, titleLink, control, wide, children }:
   const { top } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-white">
-      {useIsFocused() && <StatusBar style="light" />}
+      <LightStatusBar />
       <View className="bg-brand px-4 pb-9" style={{ paddingTop: top + 12 }}>
         <Gradient kind="band" />
         <TopRow onBand>
