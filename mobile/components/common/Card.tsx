@@ -25,6 +25,7 @@ interface RowCardProps {
   children?: ReactNode;
   selected?: boolean;
   onPress(): unknown;
+  onPressIn?(): void;
   onLongPress?(): void;
 }
 
@@ -39,8 +40,7 @@ export function RowCard({
   action,
   children,
   selected,
-  onPress,
-  onLongPress,
+  ...presses
 }: RowCardProps) {
   // With large text the badge goes on a line of its own.
   const stacks = Boolean(badge) && isTextLarge();
@@ -49,8 +49,7 @@ export function RowCard({
       className={`flex-row items-center rounded-2xl border ${selected ? 'border-brand bg-tint' : 'border-line bg-white'}`}
     >
       <Tap
-        onPress={onPress}
-        onLongPress={onLongPress}
+        {...presses}
         className={`min-h-16 flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? 'pr-2' : 'pr-4'} ${stacks ? 'flex-wrap' : ''}`}
       >
         {icon && <IconDisc name={icon} />}

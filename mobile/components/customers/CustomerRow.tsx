@@ -11,6 +11,7 @@ import { Text } from '../common/Text';
 import { CallButton } from '../contact/CallButton';
 import { pointOf } from '../location/coordinates';
 import { selectable, type Selectable } from '../selection/selectable';
+import { readRecordAhead } from '../timeline/recordAhead';
 import { formatLastContact } from './customerText';
 
 function distanceTo(origin: Point | null, place: Point | null) {
@@ -40,6 +41,7 @@ export const CustomerRow = memo(function CustomerRow({ customer, origin, ...sele
       )}
       recordId={id}
       action={<CallButton subject={{ table: 'accounts', id }} name={name} />}
+      onPressIn={() => readRecordAhead('account', id)}
       onPress={() => navigation.navigate('Customer', { id })}
       {...selectable(id, name, selection)}
     >

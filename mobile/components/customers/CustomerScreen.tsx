@@ -9,7 +9,7 @@ import { Page } from '../common/Page';
 import { WithRecord } from '../common/WithRecord';
 import { DeletedPage } from '../history/DeletedPage';
 import { RecordTimeline } from '../timeline/RecordTimeline';
-import { useRecordAhead } from '../timeline/useRecordAhead';
+import { useRecordAhead } from '../timeline/recordAhead';
 import { CustomerHead } from './CustomerHead';
 import { CustomerMenu } from './CustomerMenu';
 import { CasesTab } from './tabs/CasesTab';

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { dotted } from '../../i18n/format';
 import { useViewer } from '../../store/hooks';
 import { RowCard } from '../common/Card';
+import { readRecordAhead } from '../timeline/recordAhead';
 import { DealFacts } from './DealFacts';
 
 /** A rep's own name would say nothing new. */
@@ -34,6 +35,7 @@ export function DealRow({ deal, hideCustomer, action }: Props) {
       )}
       recordId={deal.id}
       action={action}
+      onPressIn={() => readRecordAhead('deal', deal.id)}
       onPress={() => navigation.navigate('Deal', { id: deal.id })}
     >
       <DealFacts deal={deal} />

@@ -14,7 +14,7 @@ import { useRemove } from '../common/useRemove';
 import { WithRecord } from '../common/WithRecord';
 import { useReassign } from '../oversight/useReassign';
 import { RecordTimeline } from '../timeline/RecordTimeline';
-import { useRecordAhead } from '../timeline/useRecordAhead';
+import { useRecordAhead } from '../timeline/recordAhead';
 import { DealOverview } from './record/DealOverview';
 import { STAGE_ICONS, useDealMoves } from './useDealMoves';
 

@@ -11,6 +11,7 @@ import { Pill, type PillTone } from '../common/Pill';
 import { Text, type TextTone } from '../common/Text';
 import { CallButton } from '../contact/CallButton';
 import { selectable, type Selectable } from '../selection/selectable';
+import { readRecordAhead } from '../timeline/recordAhead';
 
 const TONES: Record<LeadStatus, PillTone> = {
   new: 'blue',
@@ -59,6 +60,7 @@ export const LeadRow = memo(function LeadRow({ lead, now, ...selection }: Props)
       )}
       recordId={id}
       action={mayCall && <CallButton subject={{ table: 'leads', id }} name={company} />}
+      onPressIn={() => readRecordAhead('lead', id)}
       onPress={() => navigation.navigate('Lead', { id })}
       {...selectable(id, company, selection)}
     >

@@ -22,7 +22,7 @@ import { CustomFieldDetails } from '../customFields/CustomFieldDetails';
 import { useReassign } from '../oversight/useReassign';
 import { NextStep } from '../tasks/NextStep';
 import { RecordTimeline } from '../timeline/RecordTimeline';
-import { useRecordAhead } from '../timeline/useRecordAhead';
+import { useRecordAhead } from '../timeline/recordAhead';
 import { LeadStatusPill } from './LeadRow';
 import { settableStatuses } from './options';
 import { useStatusChange } from './useStatusChange';
