@@ -32,6 +32,8 @@ export function splitCurrency(text: string) {
 export function readNumber(text: string, mark: DecimalMark) {
   const [, sign, whole, fraction = '', exponent = ''] = PATTERNS[mark].exec(splitCurrency(text).digits) ?? [];
   if (whole === undefined || !/\d/.test(whole + fraction)) return null;
+  // Nothing groups thousands before an exponent, so 1.800E+01 has one reading.
+  if (exponent && /\D/.test(whole)) return null;
   const digits = `${whole.replace(/\D/g, '')}.${fraction.replace(/\D/g, '')}`;
   return new Big(`${sign === '-' ? '-' : ''}0${digits}0${exponent}`).toFixed();
 }
