@@ -1,42 +1,28 @@
 import { z } from 'zod';
 import * as inputs from '../changes/inputs';
-import { customValuesInput, type CustomValue } from '../customFields/schema';
+import { customValuesInput } from '../customFields/schema';
 import { column, defineTable, derived } from '../database/columns';
 import { phoneKey, phoneSearchText } from '../text/phone';
-import { emailKey, nameKey, searchText } from '../text/search';
+import { emailKey, searchText } from '../text/search';
+import { companyColumns, companyKeys } from './company';
 
 export const accounts = defineTable(
   {
-    ownerId: column.text(),
+    ...companyColumns,
     name: column.text(),
     industry: column.optionalText(),
     address: column.optionalText(),
     lat: column.optionalNumber(),
     lng: column.optionalNumber(),
-    phone: column.optionalText(),
-    email: column.optionalText(),
     website: column.optionalText(),
     billingAddress: column.optionalText(),
     taxNumber: column.optionalText(),
     taxExempt: column.bool(),
     paymentTerms: column.optionalText(),
     pinnedNote: column.optionalText(),
-    tags: column.json<string[]>([]),
-    custom: column.map<CustomValue>(),
-    doNotContact: column.bool(),
-    mergedIntoId: column.optionalText(),
-    sourceId: column.optionalText(),
-    lastContactAt: derived(column.optionalText()),
-    nextStepAt: derived(column.optionalText()),
-    nameKey: derived(column.text()),
-    emailKey: derived(column.optionalText()),
-    phoneKey: derived(column.optionalText()),
-    search: derived(column.text()),
   },
   (account) => ({
-    nameKey: nameKey(account.name),
-    emailKey: emailKey(account.email),
-    phoneKey: phoneKey(account.phone),
+    ...companyKeys(account.name, account),
     search: searchText(account.name, account.address, account.email, phoneSearchText(account.phone), ...account.tags),
   }),
 );

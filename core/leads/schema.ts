@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { companyColumns, companyKeys } from '../accounts/company';
 import { accountInput, contactInput } from '../accounts/schema';
 import * as inputs from '../changes/inputs';
-import { customValuesInput, type CustomValue } from '../customFields/schema';
-import { column, defineTable, derived } from '../database/columns';
+import { customValuesInput } from '../customFields/schema';
+import { column, defineTable } from '../database/columns';
 import { dealInput } from '../deals/schema';
-import { phoneKey, phoneSearchText } from '../text/phone';
-import { emailKey, nameKey, searchText } from '../text/search';
+import { phoneSearchText } from '../text/phone';
+import { searchText } from '../text/search';
 
 export const leadSources = ['web', 'referral', 'event', 'cold', 'other'] as const;
 export const leadStatuses = ['new', 'contacted', 'qualified', 'disqualified', 'converted'] as const;
@@ -16,34 +17,18 @@ export const isOpenLead = ({ status }: { status: LeadStatus }) => openLeadStatus
 
 export const leads = defineTable(
   {
-    ownerId: column.text(),
+    ...companyColumns,
     company: column.text(),
     contactName: column.text(),
     jobTitle: column.optionalText(),
-    phone: column.optionalText(),
-    email: column.optionalText(),
     source: column.oneOf<(typeof leadSources)[number]>('other'),
     status: column.oneOf<LeadStatus>('new'),
     disqualifiedReason: column.optionalText(),
     notes: column.optionalText(),
-    tags: column.json<string[]>([]),
-    custom: column.map<CustomValue>(),
-    doNotContact: column.bool(),
     convertedAccountId: column.optionalText(),
-    mergedIntoId: column.optionalText(),
-    /** Its id in the system that it was imported from. */
-    sourceId: column.optionalText(),
-    lastContactAt: derived(column.optionalText()),
-    nextStepAt: derived(column.optionalText()),
-    nameKey: derived(column.text()),
-    emailKey: derived(column.optionalText()),
-    phoneKey: derived(column.optionalText()),
-    search: derived(column.text()),
   },
   (lead) => ({
-    nameKey: nameKey(lead.company),
-    emailKey: emailKey(lead.email),
-    phoneKey: phoneKey(lead.phone),
+    ...companyKeys(lead.company, lead),
     search: searchText(lead.company, lead.contactName, lead.email, phoneSearchText(lead.phone), ...lead.tags),
   }),
 );
