@@ -11,7 +11,11 @@ async function openDealIn(app, stage) {
 test('the whole sales job, from a new organisation through a day offline to an order', async ({ phoneOf }) => {
   const signIn = { 'E-mail': `${randomUUID()}@firm.example`, Password: PASSWORD };
   const app = await phoneOf();
+  await app.fill({ 'E-mail': 'half-typed' });
   await app.tap('Create an organisation');
+  await expect(app.field('E-mail')).toHaveValue('half-typed');
+  await app.tap('Create organisation');
+  await expect(app.field('Organisation name')).toBeFocused();
   await app.fill({ 'Organisation name': 'Example Ltd', ...signIn });
   await app.tap('Create organisation');
   await app.tap('Menu');

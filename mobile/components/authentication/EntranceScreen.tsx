@@ -34,14 +34,25 @@ async function ownZone() {
   return zone && (await import('@sales-crm/core/time/phoneZones')).zoneForPhones(zone, new Date().toISOString());
 }
 
+interface Start {
+  way: WayIn;
+  typed?: FieldValues;
+}
+
 /** Signs in, joins by invite, creates an organisation or resets a password. What was typed carries over from one to another. */
 export function EntranceScreen() {
-  const [way, setWay] = useState<WayIn>('login');
+  const [start, setStart] = useState<Start>({ way: 'login' });
+  // A new form each time, since a form looks for its first error in the order that its fields appeared.
+  return <EntranceForm key={start.way} {...start} onSwitch={setStart} />;
+}
+
+function EntranceForm({ way, typed, onSwitch }: Start & { onSwitch(start: Start): void }) {
   const { notice, address } = useAppSelector(({ session }) => session);
   const schema = (WAYS[way].schema as z.ZodObject).extend({ address: serverAddressInput });
   const { form, submit } = useForm<FieldValues, FieldValues>(schema, {
     address,
     currency: getLocales()[0].currencyCode ?? 'USD',
+    ...typed,
   });
   const enter = submit(async ({ address: server, ...values }) =>
     signIn(server as string, way, way === 'register' ? { ...values, timeZone: await ownZone() } : values),
@@ -81,7 +92,7 @@ export function EntranceScreen() {
               key={other}
               label={t(WAYS[other].link)}
               kind="link"
-              onPress={() => (form.clearErrors(), setWay(other))}
+              onPress={() => onSwitch({ way: other, typed: form.getValues() })}
             />
           ))}
       </EntranceFrame>
