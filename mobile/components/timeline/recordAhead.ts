@@ -1,5 +1,6 @@
 import { summariseCustomer } from '@sales-crm/core/accounts/summary';
 import { findNextStep } from '@sales-crm/core/activities/queries';
+import { relatedTables } from '@sales-crm/core/activities/schema';
 import { findReach } from '@sales-crm/core/contact/reach';
 import { findRecord } from '@sales-crm/core/database/reading';
 import { listTimeline } from '@sales-crm/core/history/timeline';
@@ -11,7 +12,7 @@ type RecordType = TimelineSubject['relatedType'];
 
 /** Reads a record and the parts of its page. A row does so when it is touched, and they are there when the finger lifts. */
 export function readRecordAhead(relatedType: RecordType, id: string) {
-  const record = { table: `${relatedType}s` as const, id };
+  const record = { table: relatedTables[relatedType], id };
   readPageAhead(listTimeline, { relatedType, relatedId: id, kind: null, search: '' });
   if (relatedType === 'account') readAhead(summariseCustomer, { accountId: id });
   readAhead(findReach, record);
