@@ -15,6 +15,8 @@ export function selectable(id: string, name: string, { isSelected, onToggle }: S
   return {
     selected: isSelected,
     action: toggle && <SelectMark label={t('common.selection.pick', { name })} checked={isSelected} onPress={toggle} />,
+    // The tap opens nothing, so there is nothing to read ahead.
+    onPressIn: undefined,
     onPress: () => toggle?.(),
     onLongPress: toggle,
   };
