@@ -119,7 +119,7 @@ test('all six tabs are filled and read with no signal', async ({ firm, phoneOf }
   await app.tab('Cases (1)');
   await app.sees('Late delivery');
 
-  await app.page.reload();
+  await app.reloadAt('customers/*');
   await app.sees('Call · Reached', 'Wants 40 units by March.', 'Case opened: Late delivery', '$18,400');
   await app.shot('customer-timeline');
   await app.tap(/^Call · Reached/);

@@ -27,7 +27,7 @@ test('a lead added offline survives a reload and reaches the server', async ({ f
   await app.fill({ 'E-mail': 'buying@kestrel.example' });
   await app.tap('Save');
   await app.sees('1 waiting');
-  await app.page.reload();
+  await app.reloadAt('leads');
   await app.sees('Kestrel Foods', '1 waiting');
   await app.shot('leads-offline');
   await app.goOnline();

@@ -144,8 +144,7 @@ test('a draft is edited offline, saves itself, and its sending waits for the ser
   await app.shot('quote-details');
   await app.tap('Save');
   await app.sees('$747.13');
-  await app.page.waitForURL(`**/quotes/${id}`);
-  await app.page.reload();
+  await app.reloadAt(`quotes/${id}`);
   await app.sees('$747.13');
   await app.button('Send').click({ clickCount: 2, delay: 100, position: { x: 300, y: 20 } });
   await app.sees('Sent · waiting');

@@ -55,7 +55,7 @@ test('the whole sales job, from a new organisation through a day offline to an o
   await app.tab('Quotes');
   await expect(app.button(/^Acme Tools/)).toContainText('$180.00');
 
-  await app.page.reload();
+  await app.reloadAt('quotes');
   await app.sees(/^\d+ waiting$/);
   await app.tab('Customers');
   await app.sees('Acme Tools');

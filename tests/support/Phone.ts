@@ -64,6 +64,12 @@ export class Phone {
     await this.page.reload();
   }
 
+  /** Reloads as soon as the address bar shows `path`, which leaves a late write no time to finish. */
+  async reloadAt(path: string) {
+    await this.page.waitForURL(`${this.address}/app/${path}`);
+    await this.page.reload();
+  }
+
   async signIn({ session }: Client) {
     await this.page.goto(this.address);
     await this.fill({ 'E-mail': session.user.email, Password: PASSWORD });
